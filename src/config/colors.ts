@@ -1,0 +1,46 @@
+export const lightColors = {
+  header: '#002887',
+  onHeader: '#ffffff',
+  primary: '#002887',
+  onPrimary: '#ffffff',
+  primarySoft: '#e6edff',
+  background: '#f0f3f8',
+  surface: '#ffffff',
+  inset: '#f4f6fa',
+  text: '#16243b',
+  muted: '#56657c',
+  divider: '#e0e6ef',
+  outline: '#7d8ba1',
+  success: '#0b7a42',
+  successSoft: '#e3f6eb',
+  warning: '#8a4b00',
+  warningSoft: '#fff1d6',
+  danger: '#b3141c',
+  dangerSoft: '#fdeaea',
+  accent: '#f2c230',
+}
+
+export type ColorName = keyof typeof lightColors
+export type Palette = Record<ColorName, string>
+
+export const darkColors: Palette = {
+  header: '#0f1f4a',
+  onHeader: '#ffffff',
+  primary: '#a9c1ff',
+  onPrimary: '#071a4d',
+  primarySoft: '#1c2d5a',
+  background: '#0b1220',
+  surface: '#151f33',
+  inset: '#1c2840',
+  text: '#e9eef8',
+  muted: '#9eabc2',
+  divider: '#27344e',
+  outline: '#71809b',
+  success: '#6fdc9f',
+  successSoft: '#10331f',
+  warning: '#ffc66b',
+  warningSoft: '#3a2a0c',
+  danger: '#ff9c9c',
+  dangerSoft: '#40171a',
+  accent: '#f2c230',
+}

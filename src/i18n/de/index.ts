@@ -1,0 +1,39 @@
+import { archive } from './archive'
+import { auth } from './auth'
+import { common } from './common'
+import { compose } from './compose'
+import { feedback } from './feedback'
+import { inbox } from './inbox'
+import { legal } from './legal'
+import { lock } from './lock'
+import { message } from './message'
+import { notifications } from './notifications'
+import { onboarding } from './onboarding'
+import { organizations } from './organizations'
+import { outbox } from './outbox'
+import { proof } from './proof'
+import { scan } from './scan'
+import { security } from './security'
+import { settings } from './settings'
+import { viewer } from './viewer'
+
+export const de = {
+  archive,
+  auth,
+  common,
+  compose,
+  feedback,
+  inbox,
+  legal,
+  lock,
+  message,
+  notifications,
+  onboarding,
+  organizations,
+  outbox,
+  proof,
+  scan,
+  security,
+  settings,
+  viewer,
+}

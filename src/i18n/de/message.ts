@@ -1,0 +1,3 @@
+import type { message as english } from '../en/message'
+
+export const message: typeof english = {}
