@@ -1,6 +1,27 @@
-export const lightColors = {
-  header: '#002887',
+/** Colours that are equal in light and dark mode. */
+const fixedColors = {
+  white: '#ffffff',
+  brand: '#002887',
+  brandSoft: '#c3d0ee',
+  accent: '#f2c230',
+  onAccent: '#16243b',
   onHeader: '#ffffff',
+  onHeaderMuted: '#d5defa',
+  headerOutline: '#8094c3',
+  dangerSolid: '#b3141c',
+  viewer: '#39435a',
+  camera: '#0b1220',
+  overlay: '#16243b',
+  avatarEmployer: '#c2481b',
+  avatarInsurer: '#0e6b7a',
+  avatarClub: '#2b7a3b',
+  avatarOther: '#5546b8',
+  avatarInactive: '#6f7480',
+}
+
+export const lightColors = {
+  ...fixedColors,
+  header: '#002887',
   primary: '#002887',
   onPrimary: '#ffffff',
   primarySoft: '#e6edff',
@@ -17,15 +38,21 @@ export const lightColors = {
   warningSoft: '#fff1d6',
   danger: '#b3141c',
   dangerSoft: '#fdeaea',
-  accent: '#f2c230',
+  onDanger: '#ffffff',
+  accentSoft: '#fdf3cf',
+  onAccentSoft: '#8a6500',
+  inverseSurface: '#16243b',
+  onInverseSurface: '#ffffff',
+  inversePrimary: '#a9c1ff',
+  scrim: '#0a143280',
 }
 
 export type ColorName = keyof typeof lightColors
 export type Palette = Record<ColorName, string>
 
 export const darkColors: Palette = {
+  ...fixedColors,
   header: '#0f1f4a',
-  onHeader: '#ffffff',
   primary: '#a9c1ff',
   onPrimary: '#071a4d',
   primarySoft: '#1c2d5a',
@@ -42,5 +69,11 @@ export const darkColors: Palette = {
   warningSoft: '#3a2a0c',
   danger: '#ff9c9c',
   dangerSoft: '#40171a',
-  accent: '#f2c230',
+  onDanger: '#40171a',
+  accentSoft: '#3a300c',
+  onAccentSoft: '#f2c230',
+  inverseSurface: '#e9eef8',
+  onInverseSurface: '#16243b',
+  inversePrimary: '#002887',
+  scrim: '#000000a6',
 }

@@ -1,3 +1,30 @@
 import type { common as english } from '../en/common'
 
-export const common: typeof english = {}
+export const common: typeof english = {
+  appName: 'Siegelpost',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  discard: 'Verwerfen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  moreActions: 'Weitere Aktionen',
+  openSettings: 'Einstellungen öffnen',
+  remove: 'Entfernen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  settings: 'Einstellungen',
+  share: 'Teilen',
+  undo: 'Rückgängig',
+  write: 'Schreiben',
+
+  characterCount: '{{length}} / {{limit}}',
+  clearSearch: 'Suche leeren',
+  deleteDigit: 'Letzte Ziffer löschen',
+  pinProgress: '{{length}} von {{total}} Ziffern eingegeben',
+  step: 'Schritt {{step}} von {{stepCount}}',
+  useBiometrics: 'Mit Gesicht oder Fingerabdruck entsperren',
+}

@@ -1,0 +1,11 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css'
+
+// The package ships an empty declaration file for its preset.
+declare module 'nativewind/preset' {
+  import type { Config } from 'tailwindcss'
+
+  const preset: Config
+  export default preset
+}
