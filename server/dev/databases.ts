@@ -1,0 +1,31 @@
+import pg from 'pg'
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/siegelpost_dev'
+
+/** Returns the address of another database on the development server. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(DEV_DATABASE_URL)
+  url.pathname = databaseName
+  return url.href
+}
+
+async function runMaintenanceStatement(statement: string): Promise<pg.QueryResult> {
+  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') })
+  await client.connect()
+  return client.query(statement).finally(() => client.end())
+}
+
+export async function createDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
+  const template = pg.escapeIdentifier(templateName)
+  await runMaintenanceStatement(
+    `create database ${pg.escapeIdentifier(databaseName)} template ${template} encoding 'UTF8'`,
+  )
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runMaintenanceStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)}`)
+}

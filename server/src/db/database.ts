@@ -1,0 +1,95 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
+import pg from 'pg'
+
+import { describeError, type Logger } from '../logger.ts'
+import { UnavailableError } from '../unavailableError.ts'
+import { memberRole, organizationRole } from './schema/policies.ts'
+
+const POOL_SIZE = 16
+const CONNECT_TIMEOUT_MS = 10_000
+
+export type MemberCaller = { role: 'member'; profileId: string }
+export type OrganizationCaller = { role: 'organization'; organizationId: string }
+export type Caller = MemberCaller | OrganizationCaller
+
+export type Transaction = NodePgDatabase
+type Work<Result> = (transaction: Transaction) => Promise<Result>
+
+/** Never start one transaction inside another: under load the pool would deadlock. */
+export type Database = {
+  /** Runs a transaction that row-level security limits to the caller's rows. */
+  runAs: <Result>(caller: Caller, work: Work<Result>) => Promise<Result>
+  /** Runs a transaction that bypasses row-level security: for sign-in, jobs and the CLI. */
+  runAsSystem: <Result>(work: Work<Result>) => Promise<Result>
+  /** Like `runAsSystem` for a single statement, which needs no transaction block. */
+  queryAsSystem: <Result>(work: Work<Result>) => Promise<Result>
+  close: () => Promise<void>
+}
+
+function getBeginStatement(caller: Caller): string {
+  if (caller.role === 'member') {
+    const profileId = pg.escapeLiteral(caller.profileId)
+    return `begin; set local role ${memberRole.name}; set local app.profile_id = ${profileId}`
+  }
+  const organizationId = pg.escapeLiteral(caller.organizationId)
+  return `begin; set local role ${organizationRole.name}; set local app.organization_id = ${organizationId}`
+}
+
+export function openDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  })
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error: describeError(error) }, 'database connection lost')
+  // An 'error' event without a listener ends the process. The pool covers only idle clients.
+  pool.on('error', logConnectionError)
+  pool.on('acquire', (client) => client.on('error', logConnectionError))
+  pool.on('release', (_error, client) => client.off('error', logConnectionError))
+
+  // One Drizzle instance per connection lets `prepareQuery` build each statement only once.
+  const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>()
+
+  function getTransaction(client: pg.PoolClient): Transaction {
+    const transaction =
+      transactionsByClient.get(client) ?? drizzle({ client, casing: 'snake_case' })
+    transactionsByClient.set(client, transaction)
+    return transaction
+  }
+
+  async function runOnClient<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new UnavailableError('database', cause)
+    })
+    let isConnectionLost = false
+    try {
+      return await work(client)
+    } catch (error) {
+      // A rollback fails only when the connection is gone.
+      await client.query('rollback').catch(() => (isConnectionLost = true))
+      throw isConnectionLost ? new UnavailableError('database', error) : error
+    } finally {
+      client.release(isConnectionLost)
+    }
+  }
+
+  function runTransaction<Result>(beginStatement: string, work: Work<Result>): Promise<Result> {
+    return runOnClient(async (client) => {
+      await client.query(beginStatement)
+      const result = await work(getTransaction(client))
+      await client.query('commit')
+      return result
+    })
+  }
+
+  return {
+    runAs: (caller, work) => runTransaction(getBeginStatement(caller), work),
+    runAsSystem: (work) => runTransaction('begin', work),
+    queryAsSystem: (work) => runOnClient((client) => work(getTransaction(client))),
+    close: () => pool.end(),
+  }
+}

@@ -1,0 +1,7 @@
+export * from './auth.ts'
+export * from './connections.ts'
+export * from './files.ts'
+export * from './messages.ts'
+export * from './organizations.ts'
+export * from './profiles.ts'
+export * from './system.ts'

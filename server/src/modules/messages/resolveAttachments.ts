@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto'
+
+import { and, eq, inArray } from 'drizzle-orm'
+
+import type { Caller, Transaction } from '../../db/database.ts'
+import { files } from '../../db/schema/index.ts'
+import { ApiError } from '../../http/apiError.ts'
+import { MAX_MESSAGE_SIZE_BYTES } from '../files/limits.ts'
+import type { Attachment, AttachmentReferences } from './schemas.ts'
+
+/** Describes the referenced files, which the sender must have uploaded, as new attachments. */
+export async function resolveAttachments(
+  transaction: Transaction,
+  sender: Caller,
+  references: AttachmentReferences,
+): Promise<Attachment[]> {
+  const fileIds = references.map((reference) => reference.fileId)
+  const isUploadedBySender =
+    sender.role === 'member'
+      ? eq(files.profileId, sender.profileId)
+      : eq(files.organizationId, sender.organizationId)
+  const uploadedFiles = await transaction
+    .select()
+    .from(files)
+    .where(and(inArray(files.id, fileIds), isUploadedBySender))
+
+  const attachments = references.map(({ fileId, fileName }) => {
+    const file = uploadedFiles.find(({ id }) => id === fileId)
+    if (!file) {
+      throw new ApiError('file_not_found', {
+        detail: `fileId ${fileId} is not a file that the caller uploaded.`,
+      })
+    }
+    const { mimeType, sizeBytes, sha256 } = file
+    return { id: randomUUID(), fileId, fileName, mimeType, sizeBytes, sha256 }
+  })
+
+  const totalBytes = attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
+  if (totalBytes > MAX_MESSAGE_SIZE_BYTES) throw new ApiError('message_too_large')
+  return attachments
+}

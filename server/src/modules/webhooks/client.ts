@@ -1,0 +1,32 @@
+import https from 'node:https'
+
+import { RequestFilteringHttpsAgent } from 'request-filtering-agent'
+
+const WEBHOOK_TIMEOUT_MS = 10_000
+
+export type WebhookRequest = { url: string; headers: Record<string, string>; body: string }
+
+export type WebhookClient = {
+  /** Resolves to the response status. Redirects are not followed. */
+  postWebhook: (request: WebhookRequest) => Promise<number>
+}
+
+/** Refuses private, loopback and link-local addresses after DNS resolution. */
+export function createWebhookClient(): WebhookClient {
+  const agent = new RequestFilteringHttpsAgent()
+  return {
+    postWebhook: ({ url, headers, body }) =>
+      new Promise((resolve, reject) => {
+        const signal = AbortSignal.timeout(WEBHOOK_TIMEOUT_MS)
+        const request = https.request(
+          url,
+          { method: 'POST', headers, agent, signal },
+          (response) => {
+            resolve(Number(response.statusCode))
+            response.destroy()
+          },
+        )
+        request.on('error', reject).end(body)
+      }),
+  }
+}
