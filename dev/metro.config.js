@@ -3,6 +3,10 @@ const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+const { copyPdfjsAssets } = require('../scripts/copyPdfjsAssets')
+
+copyPdfjsAssets(path.join(__dirname, 'public'))
+
 const rootDirectory = path.dirname(__dirname)
 const config = getDefaultConfig(__dirname)
 config.watchFolders = [rootDirectory]
