@@ -17,6 +17,7 @@ export type StreamHub = {
 
 export async function startStreamHub({ settings, logger }: Dependencies): Promise<StreamHub> {
   const subscribersByProfileId = new Map<string, Set<StreamSubscriber>>()
+  let isClosed = false
 
   function dispatchEvent(event: StreamEvent): void {
     subscribersByProfileId.get(event.profileId)?.forEach((subscriber) => subscriber.onEvent(event))
@@ -39,12 +40,14 @@ export async function startStreamHub({ settings, logger }: Dependencies): Promis
     subscribe: (profileId, subscriber) => {
       const subscribers = subscribersByProfileId.get(profileId) ?? new Set()
       subscribersByProfileId.set(profileId, subscribers.add(subscriber))
+      if (isClosed) subscriber.onClose()
       return () => {
         const wasLast = subscribers.delete(subscriber) && subscribers.size === 0
         if (wasLast) subscribersByProfileId.delete(profileId)
       }
     },
     close: async () => {
+      isClosed = true
       for (const subscribers of subscribersByProfileId.values()) {
         subscribers.forEach((subscriber) => subscriber.onClose())
       }
