@@ -303,6 +303,9 @@ CREATE INDEX "messages_connection_id_delivered_at_index" ON "messages" USING btr
 CREATE INDEX "messages_in_reply_to_id_index" ON "messages" USING btree ("in_reply_to_id") WHERE in_reply_to_id is not null;--> statement-breakpoint
 CREATE INDEX "messages_folder_id_index" ON "messages" USING btree ("folder_id") WHERE folder_id is not null;--> statement-breakpoint
 CREATE INDEX "messages_outbound" ON "messages" USING btree ("organization_id","delivered_at","id") WHERE direction = 'outbound';--> statement-breakpoint
+CREATE INDEX "messages_outbound_unread" ON "messages" USING btree ("organization_id","delivered_at","id") WHERE direction = 'outbound' and read_at is null;--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("organization_id","delivered_at","id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "messages_read" ON "messages" USING btree ("organization_id","delivered_at","id") WHERE read_at is not null;--> statement-breakpoint
 CREATE INDEX "api_keys_organization_id_index" ON "api_keys" USING btree ("organization_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "organization_events_feed" ON "organization_events" USING btree ("organization_id","event_sequence");--> statement-breakpoint
 CREATE INDEX "organization_events_profile_id_index" ON "organization_events" USING btree ("profile_id");--> statement-breakpoint

@@ -56,10 +56,11 @@ BEGIN
 END
 $$;
 
-CREATE FUNCTION enqueue_job(job_name text, payload json, run_at timestamptz, job_key text) RETURNS void
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+CREATE FUNCTION enqueue_job(
+  job_name text, payload json, run_at timestamptz, job_key text, queue_name text
+) RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  PERFORM graphile_worker.add_job(job_name, payload, run_at => run_at, job_key => job_key);
+  PERFORM graphile_worker.add_job(job_name, payload, queue_name, run_at, job_key => job_key);
 END
 $$;
 

@@ -71,6 +71,10 @@ export const ERROR_CATALOG = {
     description:
       'memberReference was linked before; set relink to true if this is the same person.',
   },
+  invitation_redeemed: {
+    status: 409,
+    description: 'The invitation is redeemed and stays on record; revoke its connection instead.',
+  },
   connection_revoked: {
     status: 409,
     description: 'The connection is revoked.',

@@ -16,6 +16,8 @@ type EnqueueOptions = {
   runAt?: Date
   /** A later job with the same key replaces a pending one. */
   jobKey?: string
+  /** Jobs of one queue run one at a time across all instances. */
+  queueName?: string
 }
 
 /** The job becomes visible when `transaction` commits, and never if it rolls back. */
@@ -23,9 +25,9 @@ export async function enqueueJob<Payload>(
   transaction: Transaction,
   job: Job<Payload>,
   payload: Payload,
-  { runAt, jobKey }: EnqueueOptions = {},
+  { runAt, jobKey, queueName }: EnqueueOptions = {},
 ): Promise<void> {
   await transaction.execute(
-    sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${runAt ?? null}, ${jobKey ?? null})`,
+    sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${runAt ?? null}, ${jobKey ?? null}, ${queueName ?? null})`,
   )
 }

@@ -79,6 +79,15 @@ export const messages = pgTable(
     index('messages_outbound')
       .on(table.organizationId, table.deliveredAt, table.id)
       .where(sql`direction = 'outbound'`),
+    index('messages_outbound_unread')
+      .on(table.organizationId, table.deliveredAt, table.id)
+      .where(sql`direction = 'outbound' and read_at is null`),
+    index('messages_unread')
+      .on(table.organizationId, table.deliveredAt, table.id)
+      .where(sql`read_at is null`),
+    index('messages_read')
+      .on(table.organizationId, table.deliveredAt, table.id)
+      .where(sql`read_at is not null`),
     createMemberPolicy(),
     createOrganizationPolicy(),
     pgPolicy('member_direction', {
