@@ -1,12 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 
-import { describeError, type Logger } from '../logger.ts'
+import type { Logger } from '../logger.ts'
 import { UnavailableError } from '../unavailableError.ts'
+import { createPool } from './connection.ts'
 import { memberRole, organizationRole } from './schema/policies.ts'
 
 const POOL_SIZE = 16
-const CONNECT_TIMEOUT_MS = 10_000
 
 export type MemberCaller = { role: 'member'; profileId: string }
 export type OrganizationCaller = { role: 'organization'; organizationId: string }
@@ -36,18 +36,7 @@ function getBeginStatement(caller: Caller): string {
 }
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-  })
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ error: describeError(error) }, 'database connection lost')
-  // An 'error' event without a listener ends the process. The pool covers only idle clients.
-  pool.on('error', logConnectionError)
-  pool.on('acquire', (client) => client.on('error', logConnectionError))
-  pool.on('release', (_error, client) => client.off('error', logConnectionError))
+  const pool = createPool(databaseUrl, POOL_SIZE, logger)
 
   // One Drizzle instance per connection lets `prepareQuery` build each statement only once.
   const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>()
@@ -81,7 +70,9 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     return runOnClient(async (client) => {
       await client.query(beginStatement)
       const result = await work(getTransaction(client))
-      await client.query('commit')
+      const { command } = await client.query('commit')
+      // After a failed statement whose error `work` caught, COMMIT rolls back without an error.
+      if (command !== 'COMMIT') throw new Error('A failed statement aborted the transaction')
       return result
     })
   }
