@@ -36,6 +36,14 @@ CREATE TABLE "challenges" (
 );
 --> statement-breakpoint
 ALTER TABLE "challenges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pending_mails" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"encrypted_mail" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "pending_mails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -85,6 +93,11 @@ CREATE TABLE "invitations" (
 );
 --> statement-breakpoint
 ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "file_tombstones" (
+	"storage_path" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "file_tombstones" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid,
@@ -95,6 +108,7 @@ CREATE TABLE "files" (
 	"sha256" text NOT NULL,
 	"wrapped_key" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_cleanup_candidate" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "files_one_uploader" CHECK (num_nonnulls(profile_id, organization_id) = 1)
 );
 --> statement-breakpoint
@@ -259,6 +273,7 @@ CREATE TABLE "usage_events" (
 ALTER TABLE "usage_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_users" ADD CONSTRAINT "auth_users_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_mails" ADD CONSTRAINT "pending_mails_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -283,9 +298,12 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_profile_id_profiles_id_fk" FOREI
 ALTER TABLE "folders" ADD CONSTRAINT "folders_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailbox_counters" ADD CONSTRAINT "mailbox_counters_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_session_id_index" ON "access_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "access_tokens_expires_at_index" ON "access_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "pending_mails_profile_id_index" ON "pending_mails" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_profile_id_index" ON "push_tokens" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_active_profile" ON "connections" USING btree ("profile_id","organization_id") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_active_reference" ON "connections" USING btree ("organization_id","member_reference") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "connections_profile_id_organization_id_index" ON "connections" USING btree ("profile_id","organization_id");--> statement-breakpoint
@@ -294,7 +312,9 @@ CREATE INDEX "connections_organization_id_created_at_id_index" ON "connections" 
 CREATE INDEX "invitations_organization_id_member_reference_index" ON "invitations" USING btree ("organization_id","member_reference");--> statement-breakpoint
 CREATE INDEX "invitations_organization_id_created_at_id_index" ON "invitations" USING btree ("organization_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_redeemed_by_index" ON "invitations" USING btree ("redeemed_by");--> statement-breakpoint
+CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at") WHERE redeemed_at is null;--> statement-breakpoint
 CREATE INDEX "files_profile_id_created_at_index" ON "files" USING btree ("profile_id","created_at") WHERE profile_id is not null;--> statement-breakpoint
+CREATE INDEX "files_cleanup_candidates" ON "files" USING btree ("created_at") WHERE is_cleanup_candidate;--> statement-breakpoint
 CREATE INDEX "attachments_message_id_index" ON "attachments" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "attachments_file_id_profile_id_index" ON "attachments" USING btree ("file_id","profile_id");--> statement-breakpoint
 CREATE INDEX "messages_feed" ON "messages" USING btree ("profile_id","change_sequence","id");--> statement-breakpoint

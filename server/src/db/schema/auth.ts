@@ -62,7 +62,7 @@ export const sessions = pgTable(
     lastUsedAt: timestamp(INSTANT).notNull(),
     expiresAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index().on(table.profileId), createMemberPolicy()],
+  (table) => [index().on(table.profileId), index().on(table.expiresAt), createMemberPolicy()],
 )
 
 export const accessTokens = pgTable(
@@ -74,7 +74,7 @@ export const accessTokens = pgTable(
       .references(() => sessions.id, { onDelete: 'cascade' }),
     expiresAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index().on(table.sessionId)],
+  (table) => [index().on(table.sessionId), index().on(table.expiresAt)],
 ).enableRLS()
 
 export const pushTokens = pgTable(
@@ -92,3 +92,18 @@ export const pushTokens = pgTable(
   },
   (table) => [index().on(table.profileId), createMemberPolicy()],
 )
+
+/** Security notices that the mail server has not taken yet. */
+export const pendingMails = pgTable(
+  'pending_mails',
+  {
+    id: uuid().primaryKey(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    /** Recipient, subject and text as one JSON document. */
+    encryptedMail: bytea().notNull(),
+    expiresAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index().on(table.profileId)],
+).enableRLS()

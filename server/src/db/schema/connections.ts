@@ -35,6 +35,9 @@ export const invitations = pgTable(
     index().on(table.organizationId, table.memberReference),
     index().on(table.organizationId, table.createdAt, table.id),
     index().on(table.redeemedBy),
+    index()
+      .on(table.expiresAt)
+      .where(sql`redeemed_at is null`),
     createOrganizationPolicy(),
   ],
 )

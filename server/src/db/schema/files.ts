@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import {
+  boolean,
   check,
   index,
   integer,
@@ -36,12 +37,17 @@ export const files = pgTable(
     sha256: text().notNull(),
     wrappedKey: bytea().notNull(),
     createdAt: timestamp(INSTANT).notNull(),
+    /** Cleared once the cleanup job finds the file attached, so that it is examined only once. */
+    isCleanupCandidate: boolean().notNull().default(true),
   },
   (table) => [
     check('files_one_uploader', sql`num_nonnulls(profile_id, organization_id) = 1`),
     index()
       .on(table.profileId, table.createdAt)
       .where(sql`profile_id is not null`),
+    index('files_cleanup_candidates')
+      .on(table.createdAt)
+      .where(sql`is_cleanup_candidate`),
     createMemberPolicy(),
     createOrganizationPolicy(),
     // The subquery is itself limited to the caller's attachments.
@@ -52,3 +58,8 @@ export const files = pgTable(
     }),
   ],
 )
+
+/** Files whose row is deleted and whose bytes may still be in the storage. */
+export const fileTombstones = pgTable('file_tombstones', {
+  storagePath: text().primaryKey(),
+}).enableRLS()
