@@ -5,7 +5,7 @@ import { ProfileSchema } from '../profile/schemas.ts'
 
 export const PinSchema = z
   .string()
-  .regex(/^\d{6}$/)
+  .regex(/^\d{6}$/, { abort: true })
   .meta({ example: '481902' })
 
 export const ChallengeRequestSchema = z.object({ email: EmailSchema.toLowerCase() })
@@ -51,7 +51,10 @@ export const SessionSchema = z
   })
   .meta({ id: 'Session' })
 
+export const PinResetSchema = z.object({ effectiveAt: TimestampSchema }).meta({ id: 'PinReset' })
+
 export type ChallengeAnswer = z.infer<typeof ChallengeAnswerSchema>
+export type PinReset = z.infer<typeof PinResetSchema>
 export type SignInRequest = z.infer<typeof SignInRequestSchema>
 export type SignInResult = z.infer<typeof SignInResultSchema>
 export type Session = z.infer<typeof SessionSchema>
