@@ -2,11 +2,13 @@ import { archive } from './archive'
 import { auth } from './auth'
 import { common } from './common'
 import { compose } from './compose'
+import { errors } from './errors'
 import { feedback } from './feedback'
 import { inbox } from './inbox'
 import { legal } from './legal'
 import { lock } from './lock'
 import { message } from './message'
+import { navigation } from './navigation'
 import { notifications } from './notifications'
 import { onboarding } from './onboarding'
 import { organizations } from './organizations'
@@ -22,11 +24,13 @@ export const de = {
   auth,
   common,
   compose,
+  errors,
   feedback,
   inbox,
   legal,
   lock,
   message,
+  navigation,
   notifications,
   onboarding,
   organizations,

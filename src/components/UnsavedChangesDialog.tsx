@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ConfirmDialog } from './ConfirmDialog'
+
+/** Asks before the member leaves a form whose typed text would be lost. */
+export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action))
+
+  function leaveScreen(): void {
+    setBlockedAction(null)
+    if (blockedAction) navigation.dispatch(blockedAction)
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      icon="pencil-off-outline"
+      tone="danger"
+      title={t('navigation.discardTitle')}
+      text={t('navigation.discardText')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('navigation.keepEditing')}
+      onConfirm={leaveScreen}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  )
+}

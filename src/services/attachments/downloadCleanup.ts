@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '@/platform/system'
+
+export function startDownloadCleanup(): Unsubscribe {
+  return () => {}
+}
