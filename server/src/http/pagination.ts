@@ -1,4 +1,28 @@
+import { sql, type Column, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+
 import { createValidationError } from './apiError.ts'
+
+export const PageQuerySchema = z.object({
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(1_000)
+    .default(100)
+    .meta({ type: 'integer', minimum: 1, maximum: 1_000 }),
+  cursor: z.string().optional().meta({ description: 'The cursor of the previous response.' }),
+})
+
+export const PageSchema = z.object({
+  cursor: z.string().meta({
+    description: 'Opaque. Also present on the last page, to continue from later.',
+    example: '42_3f2b8c1e-7a44-4d0b-9c55-0e6f1a2b3c4d',
+  }),
+  hasMore: z.boolean().meta({ example: false }),
+})
+
+export type PageQuery = z.infer<typeof PageQuerySchema>
 
 /** A row's sort key: a sequence number or a time in milliseconds, with the id to break ties. */
 export type Cursor = { position: number; id: string }
@@ -12,6 +36,15 @@ export function parseCursor(parameterName: string, text: string | undefined): Cu
   const [, position, id] = CURSOR_PATTERN.exec(text) ?? []
   if (!id) throw createValidationError(parameterName, 'Expected the cursor of an earlier response')
   return { position: Number(position), id }
+}
+
+export function toTimeCursor(time: Date, id: string): Cursor {
+  return { position: time.getTime(), id }
+}
+
+/** A row comparison, with which an index scan on (time, id) starts at the cursor. */
+export function isAfterTimeCursor(timeColumn: Column, idColumn: Column, cursor: Cursor): SQL {
+  return sql`(${timeColumn}, ${idColumn}) > (${new Date(cursor.position)}, ${cursor.id})`
 }
 
 /** `fetchedRows` is the result of a query for `limit + 1` rows after `start`. */

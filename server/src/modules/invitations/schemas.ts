@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { IdSchema, LabelSchema, TimestampSchema } from '../../http/fields.ts'
+import { PageSchema } from '../../http/pagination.ts'
 
 export const MemberReferenceSchema = LabelSchema.max(100).meta({
   description: "The organization's own number for a person; never reused for another.",
@@ -21,7 +22,10 @@ export const NewInvitationSchema = z.object({
   relink: z
     .boolean()
     .optional()
-    .meta({ description: 'Asserts that a reference linked before is still the same person.' }),
+    .meta({
+      description: 'Asserts that a reference linked before is still the same person.',
+      example: false,
+    }),
 })
 
 export const IssuedInvitationSchema = z
@@ -34,5 +38,21 @@ export const IssuedInvitationSchema = z
   })
   .meta({ id: 'IssuedInvitation' })
 
+const InvitationSchema = z
+  .object({
+    id: IdSchema,
+    memberReference: MemberReferenceSchema,
+    createdAt: TimestampSchema,
+    expiresAt: TimestampSchema,
+    redeemedAt: TimestampSchema.nullable(),
+  })
+  .meta({ id: 'Invitation' })
+
+export const InvitationPageSchema = z
+  .object({ invitations: z.array(InvitationSchema), ...PageSchema.shape })
+  .meta({ id: 'InvitationPage' })
+
+export type Invitation = z.infer<typeof InvitationSchema>
+export type InvitationPage = z.infer<typeof InvitationPageSchema>
 export type NewInvitation = z.infer<typeof NewInvitationSchema>
 export type IssuedInvitation = z.infer<typeof IssuedInvitationSchema>

@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm'
 import type { Transaction } from '../../db/database.ts'
 import { getOnlyRow } from '../../db/rows.ts'
 import { organizationEvents, type connections } from '../../db/schema/index.ts'
+import { enqueueWebhook } from '../webhooks/jobs.ts'
 
 type NewEvent = {
   type: typeof organizationEvents.$inferInsert.type
@@ -29,13 +30,16 @@ export async function appendOrganizationEvent(
   const { rows } = await transaction.execute<{ next_sequence: string; has_webhook: boolean }>(
     sql`select * from advance_event_sequence(${organizationId})`,
   )
+  const counter = getOnlyRow(rows)
+  const id = randomUUID()
   await transaction.insert(organizationEvents).values({
-    id: randomUUID(),
+    id,
     organizationId,
     profileId,
-    eventSequence: Number(getOnlyRow(rows).next_sequence),
+    eventSequence: Number(counter.next_sequence),
     type,
     data: { connectionId: connection.id, memberReference, ...details },
     createdAt,
   })
+  if (counter.has_webhook) await enqueueWebhook(transaction, organizationId, id)
 }

@@ -19,7 +19,7 @@ import type {
   OrganizationMessageWithReceipts,
 } from './schemas.ts'
 
-function toOrganizationMessage(
+export function toOrganizationMessage(
   keys: Keys,
   { message, connection }: MessageWithConnection,
 ): OrganizationMessage {

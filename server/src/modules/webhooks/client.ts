@@ -1,6 +1,9 @@
 import https from 'node:https'
 
-import { RequestFilteringHttpsAgent } from 'request-filtering-agent'
+import {
+  RequestFilteringHttpsAgent,
+  type RequestFilteringAgentOptions,
+} from 'request-filtering-agent'
 
 const WEBHOOK_TIMEOUT_MS = 10_000
 
@@ -11,9 +14,14 @@ export type WebhookClient = {
   postWebhook: (request: WebhookRequest) => Promise<number>
 }
 
-/** Refuses private, loopback and link-local addresses after DNS resolution. */
-export function createWebhookClient(): WebhookClient {
-  const agent = new RequestFilteringHttpsAgent()
+/**
+ * Refuses private, loopback and link-local addresses after DNS resolution, except those that
+ * `agentOptions` allows.
+ */
+export function createWebhookClient(
+  agentOptions?: https.AgentOptions & RequestFilteringAgentOptions,
+): WebhookClient {
+  const agent = new RequestFilteringHttpsAgent(agentOptions)
   return {
     postWebhook: ({ url, headers, body }) =>
       new Promise((resolve, reject) => {
