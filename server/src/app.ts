@@ -17,6 +17,7 @@ export function createApp(dependencies: HttpDependencies): Express {
   const app = express()
   app.set('trust proxy', dependencies.settings.trustProxyHopCount)
   app.set('etag', false)
+  app.set('case sensitive routing', true)
 
   app.use(createRequestLog(dependencies.logger))
   // TLS ends at the proxy, and a development server is plain HTTP.
@@ -38,9 +39,9 @@ export function createApp(dependencies: HttpDependencies): Express {
   app.get('/openapi.json', (_request, response) => void response.json(openApiDocument))
   // Swagger UI's default validator badge would send the document's URL to swagger.io.
   const swaggerOptions = { validatorUrl: null }
-  app.use(
+  app.use('/docs', swaggerUi.serve)
+  app.get(
     '/docs',
-    swaggerUi.serve,
     swaggerUi.setup(openApiDocument, { swaggerOptions, customSiteTitle: 'Siegelpost API' }),
   )
 

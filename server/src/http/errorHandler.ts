@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express'
+import type { ErrorRequestHandler, Request } from 'express'
 
 import { describeError, type Logger } from '../logger.ts'
 import { UnavailableError } from '../unavailableError.ts'
@@ -9,23 +9,31 @@ import { ORGANIZATION_PATH_PREFIX } from './route.ts'
 
 const UNAVAILABLE_RETRY_AFTER_SECONDS = 5
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error
   if (error instanceof UnavailableError) {
     return new ApiError('service_unavailable', {
       retryAfterSeconds: UNAVAILABLE_RETRY_AFTER_SECONDS,
     })
   }
-  // Express and its JSON parser mark a malformed request with a 4xx `status`.
-  const status = error instanceof Error && 'status' in error ? Number(error.status) : 500
-  if (status === 413) return new ApiError('payload_too_large')
-  if (status < 500) return createValidationError('', 'Expected a well-formed URL and UTF-8 JSON')
+  // Express throws this for a path parameter with invalid percent-encoding.
+  if (error instanceof URIError) return createValidationError('', 'Expected a well-formed URL')
   return new ApiError('internal_error')
+}
+
+/** Phones lose their connection during transfers routinely, which is no failure of the server. */
+function isClientDisconnect(error: unknown, request: Request): boolean {
+  if (!(error instanceof Error) || !('code' in error)) return false
+  return error === request.errored || error.code === 'ERR_STREAM_PREMATURE_CLOSE'
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires four parameters
   return (error: unknown, request, response, _next) => {
+    if (isClientDisconnect(error, request)) {
+      response.destroy()
+      return
+    }
     const { requestId, route } = response.locals
     const apiError = toApiError(error)
     const status = getErrorStatus(apiError.code, route?.access !== 'public')
@@ -44,6 +52,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       issues: apiError.issues,
     }
     if (apiError.retryAfterSeconds) response.set('Retry-After', String(apiError.retryAfterSeconds))
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer')
     // Many clients read the response only after sending their whole body, so discard the rest.
     request.resume()
     response.removeHeader('Content-Disposition')

@@ -8,9 +8,14 @@ import type { z } from 'zod'
 
 import { ErrorBodySchema, getErrorStatus } from './apiError.ts'
 import { ERROR_CATALOG, type ErrorCode } from './errorCatalog.ts'
+import { addBodyExamples, type OpenApiDocument } from './openApiExamples.ts'
 import type { Route } from './route.ts'
 
 const BINARY_CONTENT = { schema: { type: 'string', format: 'binary' } } as const
+const RETRYABLE_CODES: ErrorCode[] = ['rate_limited', 'service_unavailable']
+const RETRY_HEADERS = {
+  'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } },
+} as const
 const TAGS = { public: 'Public', member: 'Member', organization: 'Organization' }
 
 function listErrorCodes(route: Route): ErrorCode[] {
@@ -27,9 +32,13 @@ function describeErrors(route: Route): Record<number, ResponseConfig> {
   for (const code of listErrorCodes(route)) {
     const status = getErrorStatus(code, route.access !== 'public')
     const earlierLines = responses[status]?.description ?? ''
+    const { description } = ERROR_CATALOG[code]
     responses[status] = {
-      description: `${earlierLines}- \`${code}\`: ${ERROR_CATALOG[code].description}\n`,
-      content: { 'application/json': { schema: ErrorBodySchema } },
+      description: `${earlierLines}- \`${code}\`: ${description}\n`,
+      headers: RETRYABLE_CODES.includes(code) ? RETRY_HEADERS : undefined,
+      content: {
+        'application/json': { schema: ErrorBodySchema, example: { code, message: description } },
+      },
     }
   }
   return responses
@@ -63,7 +72,7 @@ function describeRequest(route: Route): RouteConfig['request'] {
   return request
 }
 
-export function createOpenApiDocument(routes: Route[]): object {
+export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
   const registry = new OpenAPIRegistry()
   registry.registerComponent('securitySchemes', 'member', {
     type: 'http',
@@ -88,7 +97,7 @@ export function createOpenApiDocument(routes: Route[]): object {
       responses: { ...describeSuccess(route), ...describeErrors(route) },
     })
   }
-  return new OpenApiGeneratorV3(registry.definitions).generateDocument({
+  const document = new OpenApiGeneratorV3(registry.definitions).generateDocument({
     openapi: '3.0.3',
     info: {
       title: 'Siegelpost API',
@@ -102,4 +111,6 @@ export function createOpenApiDocument(routes: Route[]): object {
       { name: TAGS.public, description: 'Needs no token.' },
     ],
   })
+  addBodyExamples(document)
+  return document
 }

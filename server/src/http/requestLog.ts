@@ -5,6 +5,9 @@ import type { RequestHandler } from 'express'
 import type { Logger } from '../logger.ts'
 import type { Route } from './route.ts'
 
+/** The status that nginx logs when the client disconnects before the response. */
+const CLIENT_CLOSED_STATUS = 499
+
 declare module 'express-serve-static-core' {
   interface Locals {
     requestId: string
@@ -24,7 +27,7 @@ export function createRequestLog(logger: Logger): RequestHandler {
         requestId,
         method: request.method,
         route: response.locals.route?.path,
-        status: response.statusCode,
+        status: response.headersSent ? response.statusCode : CLIENT_CLOSED_STATUS,
         durationMs: Math.round(performance.now() - startTimeMs),
       })
     })
