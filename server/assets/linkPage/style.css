@@ -142,8 +142,6 @@ strong {
 }
 
 a {
-  position: sticky;
-  bottom: 16px;
   padding: 15px 24px;
   border-radius: 999px;
   background: var(--primary);
