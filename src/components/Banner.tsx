@@ -25,7 +25,7 @@ export function Banner({ tone, icon, title, text, action, isInline = false }: Pr
       role={isError ? 'alert' : 'status'}
       className={`flex-row gap-2 px-4 ${title ? 'py-3' : 'py-2.5'} ${isInline ? 'rounded-card' : ''} ${className}`}
     >
-      <View className={title ? '' : 'pt-0.5'}>
+      <View className={title ? '' : 'justify-center'}>
         <Icon name={icon} size={title ? 22 : 14} tone={color} />
       </View>
       <View className="flex-1">
@@ -34,7 +34,7 @@ export function Banner({ tone, icon, title, text, action, isInline = false }: Pr
             {title}
           </Text>
         ) : null}
-        <Text variant="caption" weight={title ? 'medium' : 'semibold'} tone={color}>
+        <Text variant="caption" weight={title ? 'regular' : 'semibold'} tone={color}>
           {text}
         </Text>
         {action && (

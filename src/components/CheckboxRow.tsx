@@ -19,7 +19,7 @@ export function CheckboxRow({ label, value, onValueChange, error, children }: Pr
 
   return (
     <View className="-ml-2">
-      <View className="flex-row items-start gap-0.5">
+      <View className="-my-2 flex-row items-start gap-0.5">
         <Pressable
           role="checkbox"
           aria-label={label}
@@ -33,12 +33,7 @@ export function CheckboxRow({ label, value, onValueChange, error, children }: Pr
             tone={error ? 'danger' : 'primary'}
           />
         </Pressable>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className="min-h-11 flex-1 justify-center"
-          onPress={toggleValue}
-        >
+        <Pressable accessible={false} tabIndex={-1} className="flex-1 py-3" onPress={toggleValue}>
           <Text>{children ?? label}</Text>
         </Pressable>
       </View>

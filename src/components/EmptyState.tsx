@@ -18,7 +18,7 @@ export function EmptyState({
   ...headingProps
 }: Props): ReactNode {
   return (
-    <View className="grow justify-center pb-14">
+    <View className="grow justify-center pb-8">
       <Card variant="panel">
         <View className="gap-5 px-1.5 py-3.5">
           <IconHeading {...headingProps} />

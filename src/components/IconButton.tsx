@@ -7,7 +7,7 @@ import { ButtonBase, type Action } from './ButtonBase'
 import type { IconName } from './Icon'
 
 const VARIANTS = {
-  plain: { className: 'h-11 w-11', iconSize: 24, tone: 'muted' },
+  plain: { className: 'h-11 w-11', iconSize: 22, tone: 'muted' },
   outlined: { className: 'h-[52px] w-[52px] border border-primary', iconSize: 20, tone: 'primary' },
   onDark: { className: 'h-11 w-11', iconSize: 20, tone: 'onHeader' },
 } as const

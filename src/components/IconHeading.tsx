@@ -21,7 +21,7 @@ export function IconHeading({ icon, tone, title, text, isCompact = false }: Prop
   return (
     <View className={`items-center ${isCompact ? 'gap-3' : 'gap-[18px]'}`}>
       {icon && <IconTile icon={icon} tone={tone} shape="circle" size={isCompact ? 56 : 84} />}
-      <View className="gap-2 self-stretch">
+      <View className="gap-2.5 self-stretch">
         <Text
           role="heading"
           variant={isCompact ? 'heading' : 'title'}

@@ -8,7 +8,7 @@ import {
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Portal } from 'react-native-paper'
-import Animated, { FadeIn } from 'react-native-reanimated'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { GUTTER_PT } from '@/config/layout'
@@ -17,7 +17,10 @@ import { useColors } from '@/hooks/useColors'
 
 import { RegisterModalContext } from './ModalHost'
 
-const FADE_IN = FadeIn.duration(150)
+const FADE_IN_STYLE = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 150,
+}
 
 type Props = PropsWithChildren<{
   /** Positions the children in the area between the status bar and the keyboard. */
@@ -29,6 +32,7 @@ type Props = PropsWithChildren<{
 export function ModalLayer({ className, onDismiss, children }: Props): ReactNode {
   const colors = useColors()
   const insets = useSafeAreaInsets()
+  const animationStyle = useReducedMotion() ? null : FADE_IN_STYLE
   const registerModal = useContext(RegisterModalContext)
 
   useBackButton(onDismiss)
@@ -39,8 +43,7 @@ export function ModalLayer({ className, onDismiss, children }: Props): ReactNode
   return (
     <Portal>
       <Animated.View
-        entering={FADE_IN}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, animationStyle]}
         onAccessibilityEscape={onDismiss}
       >
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

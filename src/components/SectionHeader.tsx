@@ -12,16 +12,12 @@ export function SectionHeader({ title, action }: Props): ReactNode {
   // The negative margins extend the action's touch target into the gaps around the header.
   return (
     <View
-      className={`flex-row items-center justify-between ${action ? '-mb-2.5 -mr-4 -mt-2' : '-mb-0.5 mt-1.5'}`}
+      className={`flex-row flex-wrap items-center justify-between ${action ? '-mb-[11px] -mr-4 -mt-1.5' : '-mb-0.5 mt-1.5'}`}
     >
       <Text role="heading" variant="caption" weight="semibold" tone="muted" className="px-0.5">
         {title}
       </Text>
-      {action && (
-        <View className="max-w-[65%]">
-          <Button variant="text" size="compact" {...action} />
-        </View>
-      )}
+      {action && <Button variant="text" size="compact" {...action} />}
     </View>
   )
 }

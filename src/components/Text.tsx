@@ -24,6 +24,13 @@ const VARIANTS = {
   small: { sizeClass: 'text-small', defaultWeight: 'semibold' },
 } as const
 
+/** Titles grow less than body text, as the system's own do, so that their words fit a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.3,
+  title: 1.6,
+  heading: 1.7,
+}
+
 type Props = TextProps & {
   variant?: keyof typeof VARIANTS
   weight?: keyof typeof WEIGHT_CLASSES
@@ -47,6 +54,7 @@ export function Text({
     <NativeText
       className={`min-w-0 max-w-full shrink ${sizeClass} ${weightClass} ${className}`}
       style={[{ color: colors[tone] }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     />
   )
