@@ -5,8 +5,10 @@ import type { LaunchOptions } from '@playwright/test'
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe']
 
+const environment: Record<string, string | undefined> = process.env
+
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter)
+  const directories = (environment.PATH ?? '').split(path.delimiter)
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   )
@@ -20,7 +22,7 @@ function findChromium(): string {
 /** Returns Playwright's options for the system Chromium, with its background traffic disabled. */
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
-    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    executablePath: environment.CHROMIUM_PATH ?? findChromium(),
     args: [
       '--disable-background-networking',
       '--disable-component-update',

@@ -8,9 +8,11 @@ const METRO_PORT = 8081
 const PREVIEW_PORT = 8082
 const LOOPBACK_ADDRESS = '127.0.0.1'
 
+const environment: Record<string, string | undefined> = process.env
+
 /** Returns the address at which a client reaches a server that listens on `HOST`. */
 function getClientHost(): string {
-  const host = process.env.HOST || LOOPBACK_ADDRESS
+  const host = environment.HOST || LOOPBACK_ADDRESS
   if (host !== '0.0.0.0') return host
   const externalInterface = Object.values(networkInterfaces())
     .flat()
@@ -26,7 +28,7 @@ if (!existsSync('server/node_modules')) {
 const clientHost = getClientHost()
 const localApiUrl = `http://${clientHost}:${API_PORT}`
 const expoEnvironment = {
-  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || localApiUrl,
+  EXPO_PUBLIC_API_URL: environment.EXPO_PUBLIC_API_URL || localApiUrl,
   REACT_NATIVE_PACKAGER_HOSTNAME: clientHost,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

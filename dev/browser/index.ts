@@ -19,7 +19,7 @@ import { createBrowserSharing } from './sharing'
 import { createBrowserTransport } from './transport'
 import { waitForTimeout } from './waitForTimeout'
 
-const API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:4000'
+const API_URL = String(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:4000')
 
 /** Resolves once the stored data is in memory, because key-value reads are synchronous. */
 export async function createBrowserPlatform(): Promise<Platform> {

@@ -80,6 +80,7 @@ export function alterStoredFiles(disk: FakeDisk): number {
   const paths = [...disk.files.keys()]
   for (const path of paths) {
     const bytes = readStoredFile(disk, path).slice()
+    // Subtracting 2 turns a JPEG's end marker into a restart marker, which decoders tolerate.
     bytes[bytes.length - 1] = (bytes.at(-1) ?? 0) - 2
     disk.files.set(path, bytes)
   }

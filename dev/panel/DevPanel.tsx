@@ -12,7 +12,7 @@ export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
       <header>
         <div>
           <h1>Dev panel</h1>
-          <p>Siegelpost in the browser, on a simulated phone</p>
+          <p>Siegelpost on a simulated phone</p>
         </div>
         {onClose && (
           <button className="panel-button" aria-label="Close dev panel" onClick={onClose}>

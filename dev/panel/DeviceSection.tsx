@@ -78,8 +78,7 @@ export function DeviceSection(): ReactElement {
         onChange={previewControls.setBiometricsResult}
       />
       <TextRow
-        label="QR code in front of the camera"
-        placeholder="An invitation link, or any text"
+        label="Text of the QR code in front of the camera"
         maxLength={MAX_QR_TEXT_LENGTH}
         value={state.qrText ?? ''}
         onChange={(text) => previewControls.setQrText(text || null)}

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react'
 type Props = {
   label: string
   value: string
-  placeholder?: string
   maxLength?: number
   onChange: (value: string) => void
   children?: ReactNode

@@ -75,10 +75,6 @@
   background: var(--preview-surface);
 }
 
-.panel-input::placeholder {
-  color: var(--preview-muted);
-}
-
 .panel-button {
   min-height: 36px;
   padding: 0 16px;

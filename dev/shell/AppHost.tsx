@@ -20,8 +20,10 @@ export function AppHost({ App }: Props): ReactElement | null {
   const [platform, setPlatform] = useState<Platform | null>(null)
 
   useEffect(() => {
-    // A reload of the frame alone leaves the previous panel in the outer page.
-    panelSlot?.replaceChildren()
+    // A reload of the frame alone would leave this panel behind in the outer page.
+    window.onpagehide = ({ persisted }) => {
+      if (!persisted) panelSlot?.replaceChildren()
+    }
     document.body.classList.toggle('in-phone-frame', Boolean(panelSlot))
     void createBrowserPlatform().then((browserPlatform) => {
       window.previewControls = previewControls
