@@ -1,16 +1,21 @@
--- Roles belong to the cluster, so another database may have created them, even concurrently.
+-- Roles belong to the cluster, so an administrator or another database may have created and granted
+-- them, even concurrently. A user who can already assume them needs no CREATEROLE.
 DO $$
 DECLARE
   role_name text;
 BEGIN
   FOREACH role_name IN ARRAY ARRAY['siegelpost_member', 'siegelpost_organization'] LOOP
     BEGIN
-      EXECUTE format('CREATE ROLE %I NOLOGIN', role_name);
+      IF to_regrole(role_name) IS NULL THEN
+        EXECUTE format('CREATE ROLE %I NOLOGIN', role_name);
+      END IF;
     EXCEPTION WHEN duplicate_object OR unique_violation THEN
       NULL;
     END;
     BEGIN
-      EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
+      IF NOT pg_has_role(role_name, 'USAGE') THEN
+        EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
+      END IF;
     EXCEPTION WHEN unique_violation THEN
       NULL;
     END;
