@@ -1,16 +1,8 @@
 import fs from 'node:fs/promises'
 import path from 'node:path'
 
-import { UnavailableError } from '../unavailableError.ts'
 import type { FileStorage } from './fileStorage.ts'
-
-const READ_CHUNK_BYTES = 256 * 1024
-
-/** Rethrows a file system failure as `UnavailableError`, and any other error unchanged. */
-function throwStorageError(error: unknown): never {
-  const isFileSystemError = error instanceof Error && 'syscall' in error
-  throw isFileSystemError ? new UnavailableError('storage', error) : error
-}
+import { createFileStream, throwStorageError } from './fileSystem.ts'
 
 /** A new directory entry survives a power loss only after its directory is synced. */
 async function syncDirectory(directory: string): Promise<void> {
@@ -18,12 +10,21 @@ async function syncDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close())
 }
 
+async function createSubdirectory(directory: string): Promise<void> {
+  try {
+    await fs.mkdir(directory, { mode: 0o700 })
+    await syncDirectory(path.dirname(directory))
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error
+  }
+}
+
+/** Never creates `rootDirectory`: on an unmounted volume, files would go to the wrong disk. */
 export function createDirectoryStorage(rootDirectory: string): FileStorage {
   async function writeFile(storagePath: string, chunks: AsyncIterable<Buffer>): Promise<void> {
     const filePath = path.join(rootDirectory, storagePath)
     const directory = path.dirname(filePath)
-    const createdDirectory = await fs.mkdir(directory, { recursive: true, mode: 0o700 })
-    if (createdDirectory) await syncDirectory(rootDirectory)
+    await createSubdirectory(directory)
     try {
       await fs.writeFile(filePath, chunks, { mode: 0o600, flush: true })
       await syncDirectory(directory)
@@ -35,11 +36,12 @@ export function createDirectoryStorage(rootDirectory: string): FileStorage {
 
   return {
     writeFile: (storagePath, chunks) => writeFile(storagePath, chunks).catch(throwStorageError),
-    readFile: async (storagePath) => {
-      const handle = await fs.open(path.join(rootDirectory, storagePath)).catch(throwStorageError)
-      return handle.createReadStream({ highWaterMark: READ_CHUNK_BYTES })
+    readFile: (storagePath) =>
+      fs.open(path.join(rootDirectory, storagePath)).then(createFileStream, throwStorageError),
+    deleteFile: async (storagePath) => {
+      // Without the root, every file would count as already deleted.
+      await fs.access(rootDirectory).catch(throwStorageError)
+      await fs.rm(path.join(rootDirectory, storagePath), { force: true }).catch(throwStorageError)
     },
-    deleteFile: (storagePath) =>
-      fs.rm(path.join(rootDirectory, storagePath), { force: true }).catch(throwStorageError),
   }
 }

@@ -1,4 +1,7 @@
-/** Stores opaque bytes. A failure of the storage itself is an `UnavailableError`. */
+/**
+ * Stores opaque bytes under paths of the form `<prefix>/<name>`. A failure of the storage itself is
+ * an `UnavailableError`.
+ */
 export type FileStorage = {
   /**
    * Resolves once the bytes are durable. If `chunks` throws, nothing is stored and the call rejects
