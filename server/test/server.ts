@@ -36,6 +36,8 @@ export function advanceClock(durationMs: number) {
   clockOffsetMs += durationMs
 }
 
+export const secrets = generateSecrets()
+
 export const dependencies: Dependencies = {
   settings: {
     databaseUrl,
@@ -44,7 +46,7 @@ export const dependencies: Dependencies = {
     trustProxyHopCount: 1,
     recipientMessagesPerMinute: 60,
   },
-  keys: await deriveKeys(generateSecrets()),
+  keys: await deriveKeys(secrets),
   database: openDatabase(databaseUrl, logger),
   fileStorage: createDirectoryStorage(storageDirectory),
   mailer,

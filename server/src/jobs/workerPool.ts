@@ -15,11 +15,11 @@ import type { Dependencies } from '../dependencies.ts'
 import { describeError, type Logger } from '../logger.ts'
 import { DAY_MS, SECOND_MS } from '../time.ts'
 import type { Job } from './queue.ts'
+import { registerQueueNudges } from './queueNudges.ts'
 import { createTaskList } from './taskList.ts'
 
 /** One connection listens for new jobs, and the others fetch jobs and record their results. */
 const CONNECTION_COUNT = 3
-const RESULT_BATCH_DELAY_MS = 100
 const RESTART_DELAY_MS = SECOND_MS
 const STOP_TIMEOUT_MS = 15 * SECOND_MS
 
@@ -45,6 +45,7 @@ async function runUntilStopped(options: RunnerOptions, closed: Promise<unknown>)
     // The library caches a failure of its first fetch, so that runner would never run a job.
     events.once('worker:getJob:error', resolve)
   })
+  registerQueueNudges(events)
   const runner = await run({ ...options, events })
   await Promise.race([closed, failed.then(() => setTimeout(RESTART_DELAY_MS))])
   // After a fatal error, `stop` rejects as already stopped or never settles.
@@ -96,12 +97,7 @@ export function startWorkerPool(
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
     // Without batching, a result that cannot be recorded is an unhandled rejection.
-    preset: {
-      worker: {
-        completeJobBatchDelay: RESULT_BATCH_DELAY_MS,
-        failJobBatchDelay: RESULT_BATCH_DELAY_MS,
-      },
-    },
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   }
 
   const controller = new AbortController()
