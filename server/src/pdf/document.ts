@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers'
 import PDFDocument from 'pdfkit'
 
 import type { Locale } from '../locale.ts'
-import { FONT_PATHS } from './fonts.ts'
+import { FONTS } from './fonts.ts'
 import { POINTS_PER_MM } from './theme.ts'
 
 export type PdfDocument = PDFKit.PDFDocument
@@ -24,8 +24,9 @@ export async function renderPdf(
     bufferPages: true,
     info: { Title: title, Creator: 'Siegelpost' },
   })
-  for (const [fontName, fontPath] of Object.entries(FONT_PATHS)) {
-    document.registerFont(fontName, fontPath)
+  for (const [fontName, font] of Object.entries(FONTS)) {
+    // PDFKit accepts a fontkit font; its types omit that form.
+    document.registerFont(fontName, font as unknown as PDFKit.Mixins.PDFFontSource)
   }
   await draw(document.font('regular'))
   document.end()

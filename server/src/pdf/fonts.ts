@@ -4,15 +4,19 @@ import { openSync, type Font } from 'fontkit'
 
 const require = createRequire(import.meta.url)
 
-/** Inter covers Latin, Greek and Cyrillic, and both weights have the same characters. */
-export const FONT_PATHS = {
-  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  semibold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+function openFont(variant: string): Font {
+  return openSync(
+    require.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`),
+  ) as Font
 }
 
-export const MISSING_GLYPH = '□'
+/**
+ * Inter covers Latin, Greek and Cyrillic, and both weights have the same characters. Documents
+ * share these instances, because parsing a font takes longer than drawing a page.
+ */
+export const FONTS = { regular: openFont('400Regular'), semibold: openFont('600SemiBold') }
 
-const regularFont = openSync(FONT_PATHS.regular) as Font
+export const MISSING_GLYPH = '□'
 
 /** Removes invisible characters, and replaces those that the font lacks with `MISSING_GLYPH`. */
 export function toPrintableText(text: string): string {
@@ -21,7 +25,7 @@ export function toPrintableText(text: string): string {
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[^\S\n\u00a0]/g, ' ')
     .replace(/[^\n -~]/gu, (character) =>
-      regularFont.hasGlyphForCodePoint(Number(character.codePointAt(0)))
+      FONTS.regular.hasGlyphForCodePoint(Number(character.codePointAt(0)))
         ? character
         : MISSING_GLYPH,
     )

@@ -1,5 +1,5 @@
 import type { PdfDocument } from './document.ts'
-import { toPrintableText, type FONT_PATHS } from './fonts.ts'
+import { toPrintableText, type FONTS } from './fonts.ts'
 import { PDF_COLORS } from './theme.ts'
 
 const FONT_SIZE_STEP = 0.5
@@ -7,7 +7,7 @@ const MIN_FONT_SIZE = 4
 
 export type TextStyle = PDFKit.Mixins.TextOptions & {
   size: number
-  font?: keyof typeof FONT_PATHS
+  font?: keyof typeof FONTS
   color?: string
 }
 

@@ -5,7 +5,7 @@ import { InvitationCodeSchema } from '../invitations/schemas.ts'
 import { LocaleSchema } from '../profile/schemas.ts'
 
 const AddressLinesSchema = z
-  .array(TextSchema.trim().max(120))
+  .array(TextSchema.trim().max(100))
   .max(6)
   .meta({
     description: 'Printed in the envelope window (DIN 5008, form B). Empty lines are omitted.',
