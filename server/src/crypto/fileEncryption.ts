@@ -15,8 +15,10 @@ import type { Keys } from './keys.ts'
 const FILE_KEY_BYTES = 32
 const TAG_OFFSET = FILE_KEY_BYTES + IV_BYTES
 
-export type FileEncryptor = {
-  encryptChunks: (chunks: AsyncIterable<Buffer>) => AsyncGenerator<Buffer>
+type ChunkTransform = (chunks: AsyncIterable<Buffer>) => AsyncGenerator<Buffer>
+
+type FileEncryptor = {
+  encryptChunks: ChunkTransform
   /** Available once `encryptChunks` has finished. */
   getWrappedKey: () => Buffer
 }
@@ -37,11 +39,10 @@ export function createFileEncryptor(keys: Keys, fileId: string): FileEncryptor {
 }
 
 /** Withholds the last chunk until the tag is checked, so an altered file never arrives complete. */
-export async function* decryptFileChunks(
+export function createFileDecryptor(
   keys: Keys,
   file: { id: string; wrappedKey: Buffer; sizeBytes: number },
-  chunks: AsyncIterable<Buffer>,
-): AsyncGenerator<Buffer> {
+): ChunkTransform {
   const secret = decryptBytes(keys, file.id, file.wrappedKey)
   const decipher = createDecipheriv(
     ALGORITHM,
@@ -50,17 +51,19 @@ export async function* decryptFileChunks(
   )
   decipher.setAuthTag(secret.subarray(TAG_OFFSET))
 
-  let isFirstChunk = true
-  let decryptedBytes = 0
-  let lastChunk = Buffer.alloc(0)
-  for await (const chunk of chunks) {
-    if (isFirstChunk) assertFormatVersion(chunk[0])
-    const plaintext = decipher.update(isFirstChunk ? chunk.subarray(1) : chunk)
-    isFirstChunk = false
-    decryptedBytes += plaintext.length
-    if (decryptedBytes < file.sizeBytes) yield plaintext
-    else lastChunk = plaintext
+  return async function* decryptChunks(chunks) {
+    let isFirstChunk = true
+    let decryptedBytes = 0
+    let lastChunk = Buffer.alloc(0)
+    for await (const chunk of chunks) {
+      if (isFirstChunk) assertFormatVersion(chunk[0])
+      const plaintext = decipher.update(isFirstChunk ? chunk.subarray(1) : chunk)
+      isFirstChunk = false
+      decryptedBytes += plaintext.length
+      if (decryptedBytes < file.sizeBytes) yield plaintext
+      else lastChunk = plaintext
+    }
+    decipher.final()
+    yield lastChunk
   }
-  decipher.final()
-  yield lastChunk
 }

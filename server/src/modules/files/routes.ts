@@ -52,7 +52,9 @@ function defineDownloadRoute(defineRoute: RouteDefiner<Caller>, operationId: str
     handle: async ({ dependencies, caller, params, response }) => {
       const file = await openFile(dependencies, caller, params.id)
       response.attachment().type(file.mimeType).set('Content-Length', String(file.sizeBytes))
-      await pipeline(file.chunks, response)
+      // With `end: false`, a failure before the first chunk can still be answered with its status.
+      await pipeline(file.chunks, response, { end: false })
+      response.end()
     },
   })
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { and, eq, notExists, sql, sum } from 'drizzle-orm'
 
-import { createFileEncryptor, decryptFileChunks } from '../../crypto/fileEncryption.ts'
+import { createFileDecryptor, createFileEncryptor } from '../../crypto/fileEncryption.ts'
 import type { Caller, Transaction } from '../../db/database.ts'
 import { getOnlyRow } from '../../db/rows.ts'
 import { attachments, files } from '../../db/schema/index.ts'
@@ -53,8 +53,9 @@ export async function uploadFile(
       : { organizationId: caller.organizationId }
   try {
     await database.runAs(caller, async (transaction) => {
-      if (uploader.profileId)
-        await assertUploadQuota(transaction, uploader.profileId, file.sizeBytes)
+      if (caller.role === 'member') {
+        await assertUploadQuota(transaction, caller.profileId, file.sizeBytes)
+      }
       const wrappedKey = encryptor.getWrappedKey()
       await transaction
         .insert(files)
@@ -77,7 +78,8 @@ export async function openFile(
     transaction.select().from(files).where(eq(files.id, fileId)),
   )
   if (!file) throw new ApiError('file_not_found')
+  const decryptChunks = createFileDecryptor(keys, file)
   const encryptedChunks = await fileStorage.readFile(file.storagePath)
   const { mimeType, sizeBytes } = file
-  return { mimeType, sizeBytes, chunks: decryptFileChunks(keys, file, encryptedChunks) }
+  return { mimeType, sizeBytes, chunks: decryptChunks(encryptedChunks) }
 }
