@@ -14,6 +14,7 @@ import { lockMailbox } from '../mailbox/lockMailbox.ts'
 import { appendOrganizationEvent } from '../organizationEvents/appendEvent.ts'
 import type { Organization } from '../organizations/schemas.ts'
 import { organizationColumns } from '../organizations/service.ts'
+import type { Profile } from '../profile/schemas.ts'
 import { selectProfile } from '../profile/service.ts'
 import { lockMemberReference } from './queries.ts'
 import type { Connection } from './schemas.ts'
@@ -58,6 +59,15 @@ async function getOpenInvitation(
   if (!invitation) throw new ApiError('invalid_invitation')
   await attempt.refund()
   return invitation
+}
+
+async function selectOnboardedProfile(
+  transaction: Transaction,
+  profileId: string,
+): Promise<Profile> {
+  const profile = await selectProfile(transaction, profileId)
+  if (!profile.termsAcceptedAt || !profile.hasPin) throw new ApiError('onboarding_required')
+  return profile
 }
 
 async function assertNotLinked(
@@ -106,9 +116,10 @@ export async function previewInvitation(
   code: string,
 ): Promise<{ organization: Organization }> {
   const { organization } = await getOpenInvitation(dependencies, caller, code)
-  await dependencies.database.runAs(caller, (transaction) =>
-    assertNotLinked(transaction, caller.profileId, organization.id),
-  )
+  await dependencies.database.runAs(caller, async (transaction) => {
+    await selectOnboardedProfile(transaction, caller.profileId)
+    await assertNotLinked(transaction, caller.profileId, organization.id)
+  })
   return { organization }
 }
 
@@ -123,8 +134,7 @@ export async function redeemInvitation(
 
   return dependencies.database.runAsSystem(async (transaction) => {
     await lockMailbox(transaction, profileId)
-    const { displayName, termsAcceptedAt, hasPin } = await selectProfile(transaction, profileId)
-    if (!termsAcceptedAt || !hasPin) throw new ApiError('onboarding_required')
+    const { displayName } = await selectOnboardedProfile(transaction, profileId)
 
     const createdAt = dependencies.getCurrentTime()
     await consumeInvitation(transaction, invitation, {

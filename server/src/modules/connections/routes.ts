@@ -16,7 +16,7 @@ export const connectionRoutes: Route[] = [
     summary: 'Get the organization of an invitation code without redeeming it',
     body: z.object({ code: InvitationCodeSchema }),
     response: z.object({ organization: OrganizationSchema }),
-    errors: ['invalid_invitation', 'already_linked', 'rate_limited'],
+    errors: ['invalid_invitation', 'already_linked', 'onboarding_required', 'rate_limited'],
     handle: ({ dependencies, caller, body }) => previewInvitation(dependencies, caller, body.code),
   }),
   defineMemberRoute({

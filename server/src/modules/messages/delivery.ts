@@ -1,17 +1,19 @@
-import { isDeepStrictEqual } from 'node:util'
-
-import { computeSha256 } from '../../crypto/hashes.ts'
 import type { Keys } from '../../crypto/keys.ts'
 import type { Caller, Transaction } from '../../db/database.ts'
-import { attachments, messages } from '../../db/schema/index.ts'
+import { messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { ApiError } from '../../http/apiError.ts'
 import { selectConnection, type ConnectionRow } from '../connections/queries.ts'
 import { lockMailbox } from '../mailbox/lockMailbox.ts'
-import type { ReceiptClaims } from '../receipts/schemas.ts'
 import { issueReceipt } from '../receipts/service.ts'
-import { decryptContent, encryptContent, type MessageContent } from './content.ts'
-import { resolveAttachments } from './resolveAttachments.ts'
+import { insertAttachments, resolveAttachments } from './attachments.ts'
+import {
+  decryptContent,
+  encryptContent,
+  getContentClaims,
+  isSameContent,
+  type MessageContent,
+} from './content.ts'
 import { findMessageWithConnection } from './rows.ts'
 import type { NewMessage, SharedMessage } from './schemas.ts'
 
@@ -20,17 +22,6 @@ export type Delivery = Pick<SharedMessage, 'id' | 'direction' | 'inReplyToId' | 
   content: MessageContent
   changeSequence: number
   deliveredAt: Date
-}
-
-/** What a receipt attests of the content. File ids are absent, since a retry may upload again. */
-function getContentClaims(
-  content: MessageContent,
-): Pick<ReceiptClaims, 'subject' | 'bodySha256' | 'attachments'> {
-  return {
-    subject: content.subject,
-    bodySha256: computeSha256(content.body).toString('hex'),
-    attachments: content.attachments.map(({ fileName, sha256 }) => ({ fileName, sha256 })),
-  }
 }
 
 /** Throws `message_id_conflict` when the id was used for other parties or other content. */
@@ -48,7 +39,7 @@ async function isAlreadyDelivered(
   const isSameMessage =
     original.message.direction === direction &&
     original.connection[recipientKey] === connection[recipientKey] &&
-    isDeepStrictEqual(getContentClaims(originalContent), getContentClaims(content))
+    isSameContent(originalContent, content)
   if (!isSameMessage) throw new ApiError('message_id_conflict')
   return true
 }
@@ -92,11 +83,11 @@ async function storeDelivery(
   // The id belongs to a message that row-level security hides from the sender.
   if (rowCount === 0) throw new ApiError('message_id_conflict')
 
-  for (const { id, fileId } of content.attachments) {
-    await transaction
-      .insert(attachments)
-      .values({ id, fileId, messageId: message.id, profileId, organizationId })
-  }
+  const owner = { messageId: message.id, profileId, organizationId }
+  await insertAttachments(
+    transaction,
+    content.attachments.map(({ id, fileId }) => ({ id, fileId, ...owner })),
+  )
   await issueReceipt(transaction, keys, profileId, {
     iss: settings.publicUrl,
     kind: 'delivered',

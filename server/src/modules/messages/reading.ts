@@ -27,7 +27,8 @@ export async function recordRead(
   if (message.readAt) return
 
   const changeSequence = await lockMailbox(transaction, connection.profileId)
-  const readAt = getCurrentTime()
+  // The clock of the instance that delivered the message can be ahead of this one's.
+  const readAt = new Date(Math.max(getCurrentTime().getTime(), message.deliveredAt.getTime()))
   const { rowCount } = await transaction
     .update(messages)
     .set({ readAt, changeSequence })

@@ -32,12 +32,10 @@ const AttachmentSchema = z
   .object({
     id: IdSchema,
     fileId: IdSchema,
-    fileName: z
-      .string()
-      .meta({
-        description: 'As given by the sender: sanitize it before using it as a path.',
-        example: 'Formular.pdf',
-      }),
+    fileName: z.string().meta({
+      description: 'As given by the sender: sanitize it before using it as a path.',
+      example: 'Formular.pdf',
+    }),
     mimeType: MimeTypeSchema,
     sizeBytes: SizeBytesSchema,
     sha256: Sha256Schema,

@@ -3,10 +3,13 @@ import { randomUUID } from 'node:crypto'
 import { and, eq, inArray } from 'drizzle-orm'
 
 import type { Caller, Transaction } from '../../db/database.ts'
-import { files } from '../../db/schema/index.ts'
+import { attachments, files } from '../../db/schema/index.ts'
 import { ApiError } from '../../http/apiError.ts'
+import { describeError } from '../../logger.ts'
 import { MAX_MESSAGE_SIZE_BYTES } from '../files/limits.ts'
 import type { Attachment, AttachmentReferences } from './schemas.ts'
+
+const FOREIGN_KEY_VIOLATION = '23503'
 
 /** Describes the referenced files, which the sender must have uploaded, as new attachments. */
 export async function resolveAttachments(
@@ -24,7 +27,7 @@ export async function resolveAttachments(
     .from(files)
     .where(and(inArray(files.id, fileIds), isUploadedBySender))
 
-  const attachments = references.map(({ fileId, fileName }) => {
+  const resolved = references.map(({ fileId, fileName }) => {
     const file = uploadedFiles.find(({ id }) => id === fileId)
     if (!file) {
       throw new ApiError('file_not_found', {
@@ -35,7 +38,21 @@ export async function resolveAttachments(
     return { id: randomUUID(), fileId, fileName, mimeType, sizeBytes, sha256 }
   })
 
-  const totalBytes = attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
+  const totalBytes = resolved.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
   if (totalBytes > MAX_MESSAGE_SIZE_BYTES) throw new ApiError('message_too_large')
-  return attachments
+  return resolved
+}
+
+export async function insertAttachments(
+  transaction: Transaction,
+  rows: (typeof attachments.$inferInsert)[],
+): Promise<void> {
+  if (rows.length === 0) return
+  try {
+    await transaction.insert(attachments).values(rows)
+  } catch (error) {
+    // The cleanup job can delete an old unattached file after `resolveAttachments` has found it.
+    const isFileDeleted = describeError(error).cause?.code === FOREIGN_KEY_VIOLATION
+    throw isFileDeleted ? new ApiError('file_not_found') : error
+  }
 }
