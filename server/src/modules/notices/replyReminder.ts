@@ -1,5 +1,6 @@
-import { and, eq, gte, isNull, sql } from 'drizzle-orm'
+import { and, eq, isNull, sql } from 'drizzle-orm'
 
+import { formatIsoDate } from '../../berlinTime.ts'
 import type { Transaction } from '../../db/database.ts'
 import { getOnlyRow } from '../../db/rows.ts'
 import { connections, messages } from '../../db/schema/index.ts'
@@ -8,18 +9,15 @@ import { sendNotice } from '../../mail/mailer.ts'
 import { createNoticeMail } from './mails.ts'
 import { findMessage, findRecipient, type MessagePayload } from './queries.ts'
 
-const TIME_ZONE = 'Europe/Berlin'
+/** Three calendar days before `replyDueOn`. */
+const reminderTime = sql`(${messages.replyDueOn} - 3 + time '08:00') at time zone 'Europe/Berlin'`
 
-/** 08:00 local time, three calendar days before `replyDueOn`. */
-const reminderTime = sql`(${messages.replyDueOn} - 3 + time '08:00') at time zone ${TIME_ZONE}`
-
-/** True while the member can still answer in time a message that is due on `replyDueOn`. */
-async function hasPendingReply(
+/** Returns the id of the oldest message due on `replyDueOn` that the member has yet to answer. */
+async function findOldestUnansweredId(
   transaction: Transaction,
   profileId: string,
   replyDueOn: string,
-  now: Date,
-): Promise<boolean> {
+): Promise<string | undefined> {
   const rows = await transaction
     .select({ id: messages.id })
     .from(messages)
@@ -28,27 +26,28 @@ async function hasPendingReply(
       and(
         eq(messages.profileId, profileId),
         eq(messages.replyDueOn, replyDueOn),
-        gte(messages.replyDueOn, sql`(${now}::timestamptz at time zone ${TIME_ZONE})::date`),
         isNull(messages.repliedAt),
         eq(messages.replyDismissed, false),
         eq(messages.deletedByMember, false),
         eq(connections.status, 'active'),
       ),
     )
+    .orderBy(messages.deliveredAt, messages.id)
     .limit(1)
-  return rows.length > 0
+  return rows[0]?.id
 }
 
-/** Covers all of the member's messages that are due on the same day as the payload's. */
+/** Of a member's messages that are due on one day, only the oldest causes an e-mail. */
 export const replyReminderJob: Job<MessagePayload> = {
   name: 'send_reply_reminder',
   run: async ({ database, mailer, getCurrentTime }, { messageId }) => {
+    const today = formatIsoDate(getCurrentTime())
     const recipient = await database.runAsSystem(async (transaction) => {
       const message = await findMessage(transaction, messageId)
-      if (!message?.replyDueOn) return undefined
+      if (!message?.replyDueOn || message.replyDueOn < today) return undefined
       const { profileId, replyDueOn } = message
-      const isPending = await hasPendingReply(transaction, profileId, replyDueOn, getCurrentTime())
-      return isPending ? findRecipient(transaction, profileId) : undefined
+      const oldestId = await findOldestUnansweredId(transaction, profileId, replyDueOn)
+      return oldestId === messageId ? findRecipient(transaction, profileId) : undefined
     })
     if (recipient) await sendNotice(mailer, createNoticeMail('replyReminder', recipient))
   },
@@ -57,7 +56,7 @@ export const replyReminderJob: Job<MessagePayload> = {
 /** A message that arrives after its reminder time gets no reminder. */
 export async function scheduleReplyReminder(
   transaction: Transaction,
-  { id, profileId, replyDueOn, deliveredAt }: typeof messages.$inferSelect,
+  { id, replyDueOn, deliveredAt }: typeof messages.$inferSelect,
 ): Promise<void> {
   if (!replyDueOn) return
   const rows = await transaction
@@ -66,6 +65,6 @@ export async function scheduleReplyReminder(
     .where(eq(messages.id, id))
   const { runAt } = getOnlyRow(rows)
   if (runAt <= deliveredAt) return
-  const jobKey = `${replyReminderJob.name}:${profileId}:${replyDueOn}`
+  const jobKey = `${replyReminderJob.name}:${id}`
   await enqueueJob(transaction, replyReminderJob, { messageId: id }, { runAt, jobKey })
 }

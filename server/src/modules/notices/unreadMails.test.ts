@@ -6,6 +6,7 @@ import {
   createSession,
   type Parties,
 } from '../../../test/factories.ts'
+import { simulateMailOutage } from '../../../test/mailOutage.ts'
 import { listMailSubjects, runJobsAfter } from '../../../test/notices.ts'
 import { advanceClock, dependencies } from '../../../test/server.ts'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time.ts'
@@ -27,9 +28,9 @@ async function markRead({ member }: Parties, messageId: string) {
 
 describe('the notice', () => {
   test.each([
-    [14, []],
-    [15, [NOTICE]],
-  ])('after %i minutes unread is %j', async (minuteCount, expectedSubjects) => {
+    ['is not sent', 14, []],
+    ['is sent', 15, [NOTICE]],
+  ])('%s after %i minutes unread', async (_description, minuteCount, expectedSubjects) => {
     const { member } = await createUnreadMessage()
 
     await runJobsAfter(minuteCount * MINUTE_MS)
@@ -92,10 +93,9 @@ describe('the notice', () => {
   test('is sent by the retry after a mail outage', async () => {
     const { member, messageId } = await createUnreadMessage()
     advanceClock(15 * MINUTE_MS)
-    const mailer = { sendMail: () => Promise.reject(new Error('outage')) }
-    await expect(unreadNoticeJob.run({ ...dependencies, mailer }, { messageId })).rejects.toThrow(
-      'outage',
-    )
+    const endOutage = simulateMailOutage()
+    await expect(unreadNoticeJob.run(dependencies, { messageId })).rejects.toThrow('unavailable')
+    endOutage()
 
     await unreadNoticeJob.run(dependencies, { messageId })
 
@@ -138,9 +138,9 @@ describe('a message that arrives within an hour of a notice', () => {
 
 describe('the reminder', () => {
   test.each([
-    [6, [NOTICE]],
-    [7, [NOTICE, REMINDER]],
-  ])('after %i days unread leaves %j', async (dayCount, expectedSubjects) => {
+    ['is not sent', 6, [NOTICE]],
+    ['is sent', 7, [NOTICE, REMINDER]],
+  ])('%s after %i days unread', async (_description, dayCount, expectedSubjects) => {
     const { member } = await createUnreadMessage()
     await runJobsAfter(15 * MINUTE_MS)
 
