@@ -67,3 +67,19 @@ $$;
 REVOKE EXECUTE ON FUNCTION advance_change_sequence, advance_event_sequence, enqueue_job FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION advance_change_sequence, advance_event_sequence, enqueue_job
   TO siegelpost_member, siegelpost_organization;
+--> statement-breakpoint
+
+-- An attachment grants access to its file, and the foreign key ignores row-level security. A policy
+-- cannot make this check, because the policy on files refers back to attachments.
+CREATE FUNCTION assert_file_visible() RETURNS trigger
+LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM files WHERE id = NEW.file_id) THEN
+    RAISE foreign_key_violation USING MESSAGE = 'file_id does not name a file that the role can read';
+  END IF;
+  RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER attachments_visible_file BEFORE INSERT ON attachments
+  FOR EACH ROW EXECUTE FUNCTION assert_file_visible();
