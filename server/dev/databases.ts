@@ -1,7 +1,11 @@
 import pg from 'pg'
 
+import { CONNECT_TIMEOUT_MS } from '../src/db/connection.ts'
+
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/siegelpost_dev'
+
+export const DEV_DATABASE_NAME = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1))
 
 /** Returns the address of another database on the development server. */
 export function getDatabaseUrl(databaseName: string): string {
@@ -11,8 +15,13 @@ export function getDatabaseUrl(databaseName: string): string {
 }
 
 async function runMaintenanceStatement(statement: string): Promise<pg.QueryResult> {
-  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') })
-  await client.connect()
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  })
+  await client.connect().catch((cause: unknown) => {
+    throw new Error('Cannot connect to PostgreSQL; start it or set DATABASE_URL', { cause })
+  })
   return client.query(statement).finally(() => client.end())
 }
 
@@ -28,4 +37,11 @@ export async function createDatabase(
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runMaintenanceStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)}`)
+}
+
+export async function ensureDevDatabase(): Promise<void> {
+  const { rowCount } = await runMaintenanceStatement(
+    `select from pg_database where datname = ${pg.escapeLiteral(DEV_DATABASE_NAME)}`,
+  )
+  if (rowCount === 0) await createDatabase(DEV_DATABASE_NAME)
 }
