@@ -1,3 +1,61 @@
 import type { archive as english } from '../en/archive'
 
-export const archive: typeof english = {}
+export const archive: typeof english = {
+  search: 'Briefe suchen',
+  resultCount_one: '1 Brief gefunden',
+  resultCount_other: '{{count, number}} Briefe gefunden',
+
+  dateTitle: 'Nach Datum filtern',
+  dateFilter: 'Datumsfilter: {{label}}',
+  anyDate: 'Jedes Datum',
+  presets: {
+    last30Days: 'Letzte 30 Tage',
+    last90Days: 'Letzte 90 Tage',
+    thisYear: 'Dieses Jahr',
+    lastYear: 'Letztes Jahr',
+  },
+  customRange: 'Zeitraum wählen',
+  dateRange: '{{firstDay}} – {{lastDay}}',
+  chooseFirstDay: 'Tippen Sie auf den ersten und dann auf den letzten Tag.',
+  applyRange: 'Briefe anzeigen',
+
+  folders: 'Ordner',
+  newFolder: 'Neuer Ordner',
+  createFolder: 'Ordner anlegen',
+  folderName: 'Ordnername',
+  nameRequired: 'Bitte geben Sie einen Namen ein.',
+  nameTooLong: 'Bitte verwenden Sie höchstens {{limit}} Zeichen.',
+  nameInUse: 'Sie haben bereits einen Ordner mit diesem Namen.',
+  folderOptions: 'Umbenennen, exportieren, löschen',
+  renameFolder: 'Ordner umbenennen',
+  exportFolder: 'Ordner exportieren',
+  deleteFolder: 'Ordner löschen',
+  deleteFolderTitle: '„{{name}}“ löschen?',
+  deleteFolderText: 'Nur der Ordner wird gelöscht. Die Briefe bleiben im Archiv unter „Alle“.',
+
+  select: 'Auswählen',
+  selectAll: 'Alle auswählen',
+  deselectAll: 'Auswahl aufheben',
+  selectTitle: 'Briefe auswählen',
+  selectedCount: '{{total, number}} ausgewählt',
+  move: 'Verschieben',
+  moveToFolder: 'In Ordner verschieben',
+  noFolder: 'Kein Ordner',
+  moved_one: 'Brief nach „{{name}}“ verschoben',
+  moved_other: '{{count, number}} Briefe nach „{{name}}“ verschoben',
+  removedFromFolder_one: 'Brief aus dem Ordner genommen',
+  removedFromFolder_other: '{{count, number}} Briefe aus ihren Ordnern genommen',
+  deleted_one: 'Brief gelöscht',
+  deleted_other: '{{count, number}} Briefe gelöscht',
+
+  emptyTitle: 'Ihr Archiv ist leer',
+  emptyText: 'Hier finden Sie künftig alle Briefe, die Sie erhalten oder senden.',
+  emptyFolderTitle: 'Dieser Ordner ist leer',
+  emptyFolderText: 'Wählen Sie Briefe im Archiv aus und verschieben Sie sie hierher.',
+  noResultsTitle: 'Keine Briefe gefunden',
+  noResultsText: 'Versuchen Sie es mit weniger Wörtern oder einem anderen Zeitraum.',
+  noResultsInFolderText:
+    'In „{{name}}“ gibt es keinen Treffer. Vielleicht liegt der Brief in einem anderen Ordner.',
+  searchAllFolders: 'In allen Briefen suchen',
+  resetFilters: 'Suche zurücksetzen',
+}

@@ -1,0 +1,12 @@
+const DAY_MS = 86_400_000
+
+/** Returns the day of `date` in the phone's time zone, as `YYYY-MM-DD`. */
+export function toCalendarDate(date: Date): string {
+  const utcMidnight = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+  return utcMidnight.toISOString().slice(0, 10)
+}
+
+/** Both are `YYYY-MM-DD`. The result is negative when `endDate` is the earlier one. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS
+}
