@@ -25,3 +25,6 @@ export type Dependencies = {
   logger: Logger
   getCurrentTime: () => Date
 }
+
+/** What most admin commands need. `DATABASE_URL` alone provides it. */
+export type AdminDependencies = Pick<Dependencies, 'database' | 'getCurrentTime'>
