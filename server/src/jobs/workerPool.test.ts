@@ -80,6 +80,8 @@ test.each([
 ] as const)(
   'repeats a job whose result was lost in a database %s',
   async (failure, expectedLog) => {
+    // The library traces the connection error of each worker that it stops.
+    onTestFinished(vi.spyOn(console, 'trace').mockReturnValue().mockRestore)
     const proxied = await openProxiedDatabase()
     const job = createJob({ run: vi.fn().mockImplementationOnce(proxied.proxy[failure]) })
     startWorkers(job, proxied)
