@@ -44,7 +44,11 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: 'api', command: 'npm run dev --silent --prefix server', env: { PORT: API_PORT } },
+    {
+      name: 'api',
+      command: 'npm run dev --silent --prefix server',
+      env: { PORT: API_PORT, PUBLIC_URL: localApiUrl },
+    },
     {
       name: 'metro',
       command: `expo start --dev-client --port ${METRO_PORT}`,

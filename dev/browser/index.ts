@@ -6,6 +6,7 @@ import { createFakeFileTransfer } from '../fakes/fileTransfer'
 import { createFakeNetwork } from '../fakes/network'
 import { createFakeKeyValueStorage } from '../fakes/storage'
 import { createFakeTemporaryFiles } from '../fakes/temporaryFiles'
+import { API_URL } from './apiUrl'
 import { createCameraView } from './camera/createCameraView'
 import { browserDisk, loadBrowserDisk } from './disk'
 import { createBrowserImageEditor } from './imageEditor'
@@ -18,8 +19,6 @@ import { trackBrowserState, usePreviewStore } from './previewStore'
 import { createBrowserSharing } from './sharing'
 import { createBrowserTransport } from './transport'
 import { waitForTimeout } from './waitForTimeout'
-
-const API_URL = String(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:4000')
 
 /** Resolves once the stored data is in memory, because key-value reads are synchronous. */
 export async function createBrowserPlatform(): Promise<Platform> {
@@ -34,7 +33,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
 
   return {
     ...previewDevice.capabilities,
-    apiUrl: new URL(API_URL).origin,
+    apiUrl: API_URL,
     fetch: fakeNetwork.fetch,
     network: fakeNetwork.network,
     device: {

@@ -1,10 +1,11 @@
 import type { LocalNotification } from '@/platform/push'
 
 import { createFakeDevice, type DeviceControls } from '../fakes/device'
+import { appControls } from './appControls'
 import { browserDisk } from './disk'
 import { updateDeviceState, usePreviewStore } from './previewStore'
 
-export type PreviewControls = DeviceControls & {
+type BrowserControls = {
   /** Makes every upload end with status 503. */
   setUploadsFailing: (areUploadsFailing: boolean) => void
   setTransfersSlow: (areTransfersSlow: boolean) => void
@@ -13,6 +14,8 @@ export type PreviewControls = DeviceControls & {
   /** Applies to a narrow window; a wide one always shows the panel. */
   setPanelOpen: (isPanelOpen: boolean) => void
 }
+
+export type PreviewControls = DeviceControls & BrowserControls & typeof appControls
 
 declare global {
   interface Window {
@@ -24,6 +27,7 @@ export const previewDevice = createFakeDevice(usePreviewStore, browserDisk)
 
 export const previewControls: PreviewControls = {
   ...previewDevice.controls,
+  ...appControls,
   setConnected: (isConnected) => updateDeviceState({ isOfflineForced: !isConnected }),
   setForeground: (isInForeground) => updateDeviceState({ isBackgroundForced: !isInForeground }),
   setUploadsFailing: (areUploadsFailing) => usePreviewStore.setState({ areUploadsFailing }),

@@ -1,0 +1,78 @@
+import type { Locator, Page } from '@playwright/test'
+
+import type { PreviewControls } from '../../dev/browser/previewControls'
+import type { RootStackParamList } from '../../src/navigation/routes'
+import type { Backend, MemberOptions } from './backend'
+import type { TestFile } from './files'
+import type { Member } from './member'
+import { failRoute, holdRoute, type Failure } from './routes'
+
+export type App = ReturnType<typeof createApp>
+
+/** The PIN of every member that the dev server creates. */
+const DEV_PIN = '481902'
+
+/** Types the PIN on the PIN pad, which the app shows after a reload. */
+export async function unlockApp(page: Page, pin = DEV_PIN): Promise<void> {
+  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click()
+}
+
+/** Drives the preview on `page`. */
+export function createApp(page: Page, backend: Backend) {
+  /** Loads the preview, unless the page already shows it. */
+  async function open(): Promise<void> {
+    if (page.url() === 'about:blank') await page.goto('/')
+    await page.locator('.panel-handle, .panel').waitFor({ state: 'attached' })
+  }
+
+  async function callControl<Name extends keyof PreviewControls>(
+    name: Name,
+    ...args: Parameters<PreviewControls[Name]>
+  ): Promise<Awaited<ReturnType<PreviewControls[Name]>>> {
+    await open()
+    return page.evaluate(
+      (call) => Reflect.apply(window.previewControls[call.name], undefined, call.args),
+      { name, args },
+    )
+  }
+
+  async function signIn({ signInResult, pin }: Member, { waitForSync = true } = {}): Promise<void> {
+    await callControl('signIn', { ...signInResult, pin })
+    if (waitForSync) await callControl('requestSync')
+  }
+
+  async function signInAsNewMember(options?: MemberOptions): Promise<Member> {
+    const [member] = await Promise.all([backend.createMember(options), open()])
+    await signIn(member)
+    return member
+  }
+
+  return {
+    open,
+    callControl,
+    signIn,
+    signInAsNewMember,
+    /** Signs in a new member who has a copy of the demo mailbox. */
+    openDemoMailbox: () => signInAsNewMember({ mailbox: 'demo' }),
+    sync: () => callControl('requestSync'),
+    goOffline: () => callControl('setConnected', false),
+    goOnline: () => callControl('setConnected', true),
+    holdRoute: (endpoint: string) => holdRoute(page, endpoint),
+    failRoute: (endpoint: string, failure?: Failure) => failRoute(page, endpoint, failure),
+
+    openScreen<Name extends keyof RootStackParamList>(
+      name: Name,
+      params?: RootStackParamList[Name],
+    ) {
+      return callControl('openScreen', name, params)
+    },
+
+    /** Clicks `button` and answers the file chooser that it opens. */
+    async pickFiles(button: Locator, files: TestFile[]) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()])
+      await fileChooser.setFiles(
+        files.map(({ fileName, bytes }) => ({ name: fileName, mimeType: '', buffer: bytes })),
+      )
+    },
+  }
+}
