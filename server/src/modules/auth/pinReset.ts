@@ -48,7 +48,7 @@ export function completePinReset(
  * time would not do, because the queue follows the database's clock, which can be ahead.
  */
 export const completePinResetJob: Job<{ profileId: string; effectiveAt: string }> = {
-  name: 'completePinReset',
+  name: 'complete_pin_reset',
   run: (dependencies, { profileId, effectiveAt }) =>
     completePinReset(dependencies, profileId, new Date(effectiveAt)),
 }

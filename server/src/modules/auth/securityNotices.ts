@@ -16,7 +16,7 @@ import type { AuthUser } from './authUsers.ts'
 const PENDING_MAIL_LIFETIME_MS = 7 * DAY_MS
 
 export const sendSecurityNoticeJob: Job<{ mailId: string }> = {
-  name: 'sendSecurityNotice',
+  name: 'send_security_notice',
   run: async ({ database, keys, mailer }, { mailId }) => {
     const hasId = eq(pendingMails.id, mailId)
     const [row] = await database.queryAsSystem((transaction) =>

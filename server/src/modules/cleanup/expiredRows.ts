@@ -51,8 +51,8 @@ async function deleteBatch(
   return rowCount ?? 0
 }
 
-export const deleteExpiredRowsJob: Job<object> = {
-  name: 'deleteExpiredRows',
+export const deleteExpiredRowsJob: Job<void> = {
+  name: 'delete_expired_rows',
   schedule: '7 * * * *',
   run: async ({ database, getCurrentTime }) => {
     for (const rule of listExpiryRules(getCurrentTime())) {

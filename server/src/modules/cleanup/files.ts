@@ -66,7 +66,7 @@ async function purgeTombstones({ database, fileStorage }: Dependencies): Promise
 }
 
 export const cleanUpFilesJob: Job<object> = {
-  name: 'cleanUpFiles',
+  name: 'clean_up_files',
   schedule: '37 * * * *',
   run: async (dependencies) => {
     const { database, getCurrentTime } = dependencies
