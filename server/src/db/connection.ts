@@ -4,7 +4,7 @@ import { describeError, type Logger } from '../logger.ts'
 import { SECOND_MS } from '../time.ts'
 
 /** In a pool, this also bounds the wait for a free connection. */
-const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
+export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
 /** Below the app's request timeout of 30 s, so that the app receives the 503. */
 const QUERY_TIMEOUT_MS = 25 * SECOND_MS
 /** After this, PostgreSQL releases the locks of an instance that has gone without closing. */
