@@ -39,8 +39,10 @@ function assertIsCurrent(authorization: Authorization): void {
   if (authorization !== currentAuthorization) throw new SessionEndedError()
 }
 
-function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401
+/** A download's 401 has no code. A 401 with another code refuses the input, such as a mailed code. */
+function isTokenRefusal(error: unknown): boolean {
+  const isUnauthorized = error instanceof ApiError && error.status === 401
+  return isUnauthorized && (error.code === 'invalid_token' || error.code === null)
 }
 
 async function rotateTokens(authorization: Authorization): Promise<void> {
@@ -82,12 +84,12 @@ async function sendWithRefresh<Result>(
   try {
     return await sendRequest(getOptions(authorization))
   } catch (error) {
-    if (!isUnauthorized(error)) throw error
+    if (!isTokenRefusal(error)) throw error
   }
 
   if (authorization.credentials === usedCredentials) await refreshCredentials(authorization)
   return sendRequest(getOptions(authorization)).catch((error: unknown) => {
-    throw isUnauthorized(error) ? new UnreachableError('invalidResponse', error) : error
+    throw isTokenRefusal(error) ? new UnreachableError('invalidResponse', error) : error
   })
 }
 
