@@ -25,12 +25,10 @@ function isLocalRequest({ socket, headers }: Request): boolean {
 /** The dev routes hand out sessions and mailed codes without authentication. */
 const requireLocalRequest: RequestHandler = (request, response, next) => {
   if (isLocalRequest(request)) return next()
-  response
-    .status(403)
-    .json({
-      code: 'forbidden',
-      message: '/dev accepts only requests from this machine and loopback origins.',
-    })
+  response.status(403).json({
+    code: 'forbidden',
+    message: '/dev accepts only requests from this machine and loopback origins.',
+  })
 }
 
 /** Puts CORS for the browser preview and the `/dev` routes in front of `app`. */

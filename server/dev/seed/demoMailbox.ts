@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import type { Caller } from '../../src/db/database.ts'
 import type { Dependencies } from '../../src/dependencies.ts'
 import { revokeConnection } from '../../src/modules/connections/service.ts'
 import { createFolder } from '../../src/modules/folders/service.ts'
+import type { AttachmentReferences } from '../../src/modules/messages/schemas.ts'
 import { updateMessage } from '../../src/modules/messages/service.ts'
 import { toMemberCaller, toOrganizationCaller } from '../callers.ts'
 import { uploadAttachments, type NamedFile } from '../files.ts'
@@ -24,8 +26,9 @@ const CORRESPONDENCES = [
   stadtwerkeCorrespondence,
 ]
 
-/** Rendering takes seconds, so all copies of the mailbox share its result. */
-const filesByMessage = new Map<DemoMessage, Promise<NamedFile[]>>()
+// All copies of the mailbox share the rendered files and the organizations' uploads.
+const filesByMessage = new Map<DemoMessage, NamedFile[]>()
+const attachmentsByMessage = new Map<DemoMessage, AttachmentReferences>()
 
 function renderFiles(template: TemplateName, message: DemoMessage): Promise<NamedFile[]> {
   const organization = ORGANIZATION_TEMPLATES[template]
@@ -43,10 +46,19 @@ function renderFiles(template: TemplateName, message: DemoMessage): Promise<Name
   )
 }
 
-function getFiles(template: TemplateName, message: DemoMessage): Promise<NamedFile[]> {
-  const files = filesByMessage.get(message) ?? renderFiles(template, message)
+async function getAttachments(
+  dependencies: Dependencies,
+  sender: Caller,
+  template: TemplateName,
+  message: DemoMessage,
+): Promise<AttachmentReferences> {
+  const files = filesByMessage.get(message) ?? (await renderFiles(template, message))
   filesByMessage.set(message, files)
-  return files
+  const attachments =
+    attachmentsByMessage.get(message) ?? (await uploadAttachments(dependencies, sender, files))
+  // Only its uploader can attach a file, and each copy has another member.
+  if (sender.role === 'organization') attachmentsByMessage.set(message, attachments)
+  return attachments
 }
 
 async function seedCorrespondence(
@@ -62,7 +74,7 @@ async function seedCorrespondence(
     const sender = message.isOutbound ? member : toOrganizationCaller(parties.organizationId)
     const messageId = await deliverPastMessage(dependencies, connection, sender, {
       ...message,
-      attachments: await uploadAttachments(dependencies, sender, await getFiles(template, message)),
+      attachments: await getAttachments(dependencies, sender, template, message),
       inReplyToId: message.isReply ? previousMessageId : undefined,
     })
     const folderId = message.folderName && folderIdsByName.get(message.folderName)
