@@ -1,9 +1,15 @@
+import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
+import { devQueryClient } from './devApi'
 import { DeviceSection } from './DeviceSection'
+import { MailSection } from './MailSection'
+import { MemberSection } from './MemberSection'
 import { NotificationsSection } from './NotificationsSection'
+import { OrganizationSection } from './OrganizationSection'
 
 import './panel.css'
+import './serverSections.css'
 
 /** The controls beside the app. Each section is a component that renders a `PanelSection`. */
 export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
@@ -20,6 +26,11 @@ export function DevPanel({ onClose }: { onClose?: () => void }): ReactElement {
           </button>
         )}
       </header>
+      <QueryClientProvider client={devQueryClient}>
+        <MemberSection />
+        <MailSection />
+        <OrganizationSection />
+      </QueryClientProvider>
       <DeviceSection />
       <NotificationsSection />
     </div>

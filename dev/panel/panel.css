@@ -34,7 +34,7 @@
   background: var(--preview-surface);
 }
 
-.panel-section summary {
+.panel-section > summary {
   padding: 12px 16px;
   font-size: 15px;
   font-weight: 700;

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test'
 
 import type { PreviewControls } from '../../dev/browser/previewControls'
+import { DEV_PIN } from '../../dev/testLogin'
 import type { RootStackParamList } from '../../src/navigation/routes'
 import type { Backend, MemberOptions } from './backend'
 import type { TestFile } from './files'
@@ -8,9 +9,6 @@ import type { Member } from './member'
 import { failRoute, holdRoute, type Failure } from './routes'
 
 export type App = ReturnType<typeof createApp>
-
-/** The PIN of every member that the dev server creates. */
-const DEV_PIN = '481902'
 
 /** Types the PIN on the PIN pad, which the app shows after a reload. */
 export async function unlockApp(page: Page, pin = DEV_PIN): Promise<void> {
