@@ -95,16 +95,14 @@ export async function createAttachment(
 }
 
 export function postInboundMessage({ organization, memberReference }: Parties, overrides = {}) {
-  return organization.client
-    .post('/org/v1/messages')
-    .send({
-      id: randomUUID(),
-      memberReference,
-      subject: 'Entgeltabrechnung',
-      body: 'Guten Tag',
-      attachments: [],
-      ...overrides,
-    })
+  return organization.client.post('/org/v1/messages').send({
+    id: randomUUID(),
+    memberReference,
+    subject: 'Entgeltabrechnung',
+    body: 'Guten Tag',
+    attachments: [],
+    ...overrides,
+  })
 }
 
 export async function postOutboundMessage(

@@ -8,6 +8,7 @@ import {
   TextSchema,
   TimestampSchema,
 } from '../../http/fields.ts'
+import { createLimitSchema, PageSchema } from '../../http/pagination.ts'
 import { MAX_ATTACHMENT_COUNT } from '../files/limits.ts'
 import { MimeTypeSchema, SizeBytesSchema } from '../files/schemas.ts'
 import { ReceiptSchema } from '../receipts/schemas.ts'
@@ -54,8 +55,8 @@ export const SharedMessageSchema = z.object({
   status: MessageStatusSchema,
   sentAt: TimestampSchema,
   deliveredAt: TimestampSchema,
-  readAt: TimestampSchema.nullable(),
-  inReplyToId: IdSchema.nullable(),
+  readAt: TimestampSchema.nullable().meta({ example: null }),
+  inReplyToId: IdSchema.nullable().meta({ example: null }),
   replyDueOn: DueDateSchema.nullable(),
 })
 
@@ -94,21 +95,14 @@ export const MessageUpdateSchema = z
 
 export const FeedQuerySchema = z.object({
   since: z.string().optional().meta({ description: 'The cursor of the previous response.' }),
-  limit: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(1_000)
-    .default(500)
-    .meta({ type: 'integer', example: 500 }),
+  limit: createLimitSchema(500),
 })
 
 export const FeedPageSchema = z
   .object({
     messages: z.array(MessageSchema),
     deletedMessageIds: z.array(IdSchema),
-    cursor: z.string().meta({ example: '42_3f2b8c1e-7a44-4d0b-9c55-0e6f1a2b3c4d' }),
-    hasMore: z.boolean(),
+    ...PageSchema.shape,
   })
   .meta({ id: 'FeedPage' })
 
