@@ -1,7 +1,8 @@
 import type { RootStackParamList } from '@/navigation/routes'
 import { getPlatform } from '@/platform'
 import type { SignInResult } from '@/sdk/generated/client'
-import { deactivateSession, startSession } from '@/services/session/session'
+import { startSessionWithPin } from '@/services/auth/signIn'
+import { deactivateSession } from '@/services/session/session'
 import { startApp } from '@/services/startup'
 import { requestSync } from '@/services/sync/syncScheduler'
 import { usePendingRouteStore } from '@/store/pendingRouteStore'
@@ -13,10 +14,10 @@ type PendingRouteState = ReturnType<typeof usePendingRouteStore.getState>
 /** Shortcuts into the app's services, for the dev panel and the browser tests. */
 export const appControls = {
   /** Replaces the current session, if any, without the sign-in screens. */
-  async signIn({ pin: _pin, ...signInResult }: DevSession): Promise<void> {
+  async signIn({ pin, ...signInResult }: DevSession): Promise<void> {
     await startApp(getPlatform())
     deactivateSession('starting')
-    await startSession(signInResult)
+    await startSessionWithPin(signInResult, pin)
   },
 
   requestSync,

@@ -3,13 +3,14 @@ import { http } from 'msw'
 import { api } from '@/sdk/api'
 import { SessionEndedError } from '@/sdk/errors'
 import type { Tokens } from '@/sdk/generated/client'
-import { startSession } from '@/services/session/session'
+import { startSessionWithPin } from '@/services/auth/signIn'
 import { startApp, stopApp } from '@/services/startup'
 import { requestSync } from '@/services/sync/syncScheduler'
 import { usePendingRouteStore } from '@/store/pendingRouteStore'
 import { useToastStore } from '@/store/toastStore'
 
 import { createFakePlatform, type FakePlatform } from '../fakes'
+import { DEV_PIN } from '../testLogin'
 import { createFakeApi, type FakeApi } from './fakeApi'
 import { createTokens } from './fakeApi/accountHandlers'
 import { createErrorResponse } from './fakeApi/responses'
@@ -35,7 +36,10 @@ export async function startSignedOut(data: FakeApiData = {}): Promise<TestApp> {
 
 /** Signs the fake API's member in and waits for the first sync. */
 export async function signIn({ server }: TestApp, tokens: Partial<Tokens> = {}) {
-  await startSession({ ...createTokens(), ...tokens, profile: server.state.profile })
+  await startSessionWithPin(
+    { ...createTokens(), ...tokens, profile: server.state.profile },
+    DEV_PIN,
+  )
   await requestSync()
 }
 

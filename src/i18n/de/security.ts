@@ -1,3 +1,64 @@
 import type { security as english } from '../en/security'
 
-export const security: typeof english = {}
+export const security: typeof english = {
+  title: 'PIN und App-Sperre',
+  signInSection: 'Anmeldung',
+  unlockSection: 'Entsperren',
+  face: 'Gesichtserkennung',
+  fingerprint: 'Fingerabdruck',
+  biometrics: 'Gesicht oder Fingerabdruck',
+  biometricsHint: 'Gilt für alle, die auf diesem Gerät hinterlegt sind.',
+  biometricsUnavailable: 'Auf diesem Gerät nicht eingerichtet.',
+  biometricsFailed: 'Das Gerät hat Sie nicht erkannt.',
+  delaySection: 'Nach dem Verlassen der App sperren',
+  immediately: 'Sofort',
+  oneMinute: 'Nach 1 Minute',
+  fiveMinutes: 'Nach 5 Minuten',
+  offline: 'Offline · dafür ist eine Verbindung nötig',
+
+  changePin: 'PIN ändern',
+  currentPinTitle: 'Ihre bisherige PIN',
+  currentPinText: 'Eine Änderung meldet Ihre anderen Geräte ab.',
+  newPinTitle: 'Wählen Sie eine neue PIN',
+  newPinText: 'Sechs Ziffern öffnen Ihr Postfach.',
+  repeatPinTitle: 'Wiederholen Sie die PIN',
+  repeatPinText: 'Noch einmal dieselben sechs Ziffern.',
+  weakPin: 'Zu leicht zu erraten. Meiden Sie PINs wie 111111 oder 123456.',
+  pinMismatch: 'Die PINs stimmen nicht überein. Bitte beginnen Sie neu.',
+  chooseDifferentPin: 'Andere PIN wählen',
+  pinUnconfirmedTitle: 'Ihre PIN ist noch nicht bestätigt',
+  pinChanged: 'PIN geändert',
+
+  changeEmail: 'Anmeldeadresse ändern',
+  changeEmailPinText: 'Bestätigen Sie zuerst, dass Sie es sind.',
+  newEmailTitle: 'Wie lautet Ihre neue Adresse?',
+  newEmailText: 'Bisher melden Sie sich mit {{email}} an.',
+  sameEmail: 'Mit dieser Adresse melden Sie sich bereits an.',
+  emailChanged: 'Anmeldeadresse geändert',
+
+  resetBannerText:
+    'Das geschieht am {{time}} Uhr. Falls Sie das nicht angefordert haben, brechen Sie es jetzt ab.',
+  ownResetBannerText: 'Am {{time}} Uhr werden Sie abgemeldet und können eine neue wählen.',
+  cancelReset: 'Zurücksetzen abbrechen',
+  cancelResetText: 'Ihre bisherige PIN bleibt dann gültig.',
+  resetCancelledTitle: 'Zurücksetzen der PIN abgebrochen',
+  resetCancelledText:
+    'Das Zurücksetzen war angefordert; Ihre PIN hat es gestoppt. Waren Sie das nicht, liest jemand Ihre E-Mails mit: Ändern Sie dort Ihr Passwort.',
+  dismissNotice: 'Verstanden',
+
+  devicesTitle: 'Angemeldete Geräte',
+  devicesErrorTitle: 'Ihre Geräte ließen sich nicht laden',
+  currentDevice: 'Dieses Gerät',
+  otherDevices: 'Andere Geräte',
+  noOtherDevices: 'Kein anderes Gerät ist angemeldet.',
+  devicesHint: 'Sie erkennen ein Gerät nicht? Melden Sie es ab und ändern Sie Ihre PIN.',
+  unknownDevice: 'Unbekanntes Gerät',
+  signedInOn: 'Angemeldet am {{date}}',
+  lastActiveOn: 'Zuletzt aktiv am {{date}}',
+  signOutDevice: '{{name}} abmelden',
+  signOutDeviceTitle: '{{name}} abmelden?',
+  signOutDeviceText:
+    'Das Gerät verliert sofort den Zugang. Geladene Briefe werden dort gelöscht, sobald es wieder online ist.',
+  signOut: 'Abmelden',
+  deviceSignedOut: 'Gerät abgemeldet',
+}

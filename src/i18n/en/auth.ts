@@ -1,1 +1,38 @@
-export const auth = {}
+export const auth = {
+  tagline: 'Letters from your employer, insurer and club, in one safe mailbox.',
+  proofTitle: 'Proof for every letter',
+  proofText: 'Delivery and reading are recorded',
+  scanTitle: 'Scan and reply',
+  scanText: 'Send documents back in a minute',
+  archiveTitle: 'Your personal archive',
+  archiveText: 'Encrypted and stored in Germany',
+  signIn: 'Sign in',
+  newMemberHint: 'New here? Signing in creates your mailbox.',
+  expiredTitle: 'Your session has expired',
+  expiredText: 'Unsent letters are kept on this phone and go out once you sign in again.',
+
+  emailTitle: 'What is your e-mail address?',
+  emailText: 'We’ll send you a code to sign in.',
+  emailLabel: 'E-mail address',
+  emailHint: 'Use a private address. A work address ends with the job.',
+  invalidEmail: 'Enter an address like name@example.org.',
+  undeliverableEmail: 'We can’t send e-mail to this address. Please check it.',
+  sendCode: 'Send code',
+
+  codeTitle: 'Check your e-mail',
+  codeText: 'We sent a 6-digit code to',
+  codeLabel: '6-digit code',
+  resendCountdown: 'Send a new code in {{time}}',
+  resendCode: 'Send a new code',
+  codeResent: 'New code sent. Use the one in the latest e-mail.',
+  useDifferentEmail: 'Use a different e-mail',
+
+  pinTitle: 'Enter your PIN',
+  pinText: 'The six digits that you chose for your mailbox.',
+  forgotPin: 'Forgot your PIN?',
+  resetText:
+    'A reset takes 72 hours, so that you can stop it if someone else asks for one. Your letters are kept.',
+  startReset: 'Reset my PIN',
+  resetPendingTitle: 'Your PIN will be reset',
+  resetPendingText: 'From {{time}} you can sign in with a code and choose a new PIN.',
+}

@@ -1,1 +1,16 @@
-export const lock = {}
+export const lock = {
+  lockedText: 'Your mailbox is locked.',
+  wrongPin_one: 'Wrong PIN. {{count}} attempt left.',
+  wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
+  blockedTitle: 'Too many wrong PINs',
+  missingPinTitle: 'Confirm that it’s you',
+  blockedText: 'To get back in you need a code by e-mail. Your letters are kept, unsent ones too.',
+  prompt: 'Unlock Siegelpost',
+  rememberPin: 'I remember my PIN',
+  recoveryHint: 'Either way, we first send a code to your sign-in address.',
+  passcodeHint: 'Until the reset, this phone’s own screen lock opens your mailbox.',
+  noPasscodeHint: 'This phone has no screen lock, so your mailbox stays locked until the reset.',
+  unlockWithPasscode: 'Open with screen lock',
+  pinChangeSaved: 'Your PIN change was saved after all. Use the new PIN from now on.',
+  pinChangeNotSaved: 'Your PIN change was not saved. Use the previous PIN from now on.',
+}
