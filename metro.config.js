@@ -5,4 +5,6 @@ module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
   configPath: './tailwind.config.ts',
   inlineRem: 16,
+  // Otherwise NativeWind rewrites tsconfig.json on every start.
+  disableTypeScriptGeneration: true,
 })
