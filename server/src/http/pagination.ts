@@ -3,14 +3,15 @@ import { z } from 'zod'
 
 import { createValidationError } from './apiError.ts'
 
+const MAX_LIMIT = 1_000
+
+/** The metadata replaces the generated description, which calls a coerced number nullable. */
+export function createLimitSchema(defaultLimit: number): z.ZodType<number> {
+  return z.coerce.number().int().min(1).max(MAX_LIMIT).default(defaultLimit).meta({ type: 'integer', minimum: 1, maximum: MAX_LIMIT, default: defaultLimit })
+}
+
 export const PageQuerySchema = z.object({
-  limit: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(1_000)
-    .default(100)
-    .meta({ type: 'integer', minimum: 1, maximum: 1_000 }),
+  limit: createLimitSchema(100),
   cursor: z.string().optional().meta({ description: 'The cursor of the previous response.' }),
 })
 

@@ -17,11 +17,11 @@ export const NewInvitationSchema = z.object({
   memberReference: MemberReferenceSchema,
   expiresAt: z.iso
     .datetime({ offset: true })
-    .optional()
+    .nullish()
     .meta({ description: 'Defaults to 30 days from now.', example: '2027-03-01T00:00:00.000Z' }),
   relink: z
     .boolean()
-    .optional()
+    .nullish()
     .meta({
       description: 'Asserts that a reference linked before is still the same person.',
       example: false,

@@ -24,6 +24,14 @@ describe('POST /org/v1/messages', () => {
     expect(message).toMatchObject({ body: '', attachments })
   })
 
+  test('treats null as an absent field', async () => {
+    const overrides = { attachments: null, inReplyToId: null, replyDueOn: null }
+
+    const message = await createInboundMessage(await createConnection(), overrides)
+
+    expect(message).toMatchObject({ attachments: [], inReplyToId: null, replyDueOn: null })
+  })
+
   test.each([
     ['neither text nor attachment', 'body', ' '],
     ['20,001 characters', 'body', 'a'.repeat(20_001)],

@@ -40,7 +40,7 @@ export const NewOrganizationMessageSchema = z
     body: TextSchema.max(20_000)
       .meta({ example: 'Bitte senden Sie uns das Formular zurück.' })
       .nullish(),
-    attachments: AttachmentReferencesSchema.default([]),
+    attachments: AttachmentReferencesSchema.nullish(),
     inReplyToId: IdSchema.nullish().meta({ example: null }),
     replyDueOn: DueDateSchema.refine(
       (date) => date >= '2000' && date < '3000',

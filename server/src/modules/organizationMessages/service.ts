@@ -65,6 +65,7 @@ export function sendOrganizationMessage(
     const recipient = { connectionId: connection.id, profileId: connection.profileId }
     const delivery = await deliverMessage(dependencies, transaction, caller, {
       ...input,
+      attachments: input.attachments ?? [],
       ...recipient,
     })
     if (delivery) {
