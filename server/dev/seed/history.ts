@@ -21,7 +21,11 @@ type PastMessage = Omit<NewMessage, 'id' | 'connectionId'> & {
   isUnread?: boolean
 }
 
-function withFixedClock(dependencies: Dependencies, time: Date): Dependencies {
+export function getReadTime(deliveredAt: Date): Date {
+  return addMinutes(deliveredAt, READ_DELAY_MINUTES)
+}
+
+function freezeClock(dependencies: Dependencies, time: Date): Dependencies {
   return { ...dependencies, getCurrentTime: () => time }
 }
 
@@ -30,7 +34,7 @@ export async function createPastConnection(
   { profileId, organizationId }: Pick<Connection, 'profileId' | 'organizationId'>,
   createdAt: Date,
 ): Promise<Connection> {
-  const pastDependencies = withFixedClock(dependencies, createdAt)
+  const pastDependencies = freezeClock(dependencies, createdAt)
   const { code } = await inviteMember(pastDependencies, organizationId)
   return redeemInvitation(pastDependencies, toMemberCaller(profileId), code)
 }
@@ -44,7 +48,7 @@ export async function deliverPastMessage(
 ): Promise<string> {
   const { database } = dependencies
   const message = { ...content, id: randomUUID(), connectionId, profileId }
-  const deliveryDependencies = withFixedClock(dependencies, deliveredAt)
+  const deliveryDependencies = freezeClock(dependencies, deliveredAt)
   if (sender.role === 'member') {
     await sendMessage(deliveryDependencies, sender, message)
   } else {
@@ -57,7 +61,7 @@ export async function deliverPastMessage(
 
   const reader =
     sender.role === 'member' ? toOrganizationCaller(organizationId) : toMemberCaller(profileId)
-  const readDependencies = withFixedClock(dependencies, addMinutes(deliveredAt, READ_DELAY_MINUTES))
+  const readDependencies = freezeClock(dependencies, getReadTime(deliveredAt))
   await database.runAs(reader, (transaction) =>
     recordRead(readDependencies, transaction, reader, message.id),
   )
