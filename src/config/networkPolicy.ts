@@ -7,6 +7,9 @@ export const TOKEN_EXPIRY_MARGIN_MS = 60_000
 /** Validating and storing one page must not block the JavaScript thread noticeably. */
 export const FEED_PAGE_SIZE = 250
 
+/** Message updates that are sent concurrently and stored together, at one pass over the mailbox. */
+export const MUTATION_BATCH_SIZE = 20
+
 const MIN_RECONNECT_DELAY_MS = 1_000
 const MAX_RECONNECT_DELAY_MS = 30_000
 

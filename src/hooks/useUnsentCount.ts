@@ -1,3 +1,6 @@
+import { outboxStore } from '@/store/outboxStore'
+
+/** The number of Outbox items. Drafts do not count. */
 export function useUnsentCount(): number {
-  return 0
+  return outboxStore.useStore((state) => state.records.size)
 }

@@ -3,7 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type TabParamList = {
   Inbox: undefined
-  Sent: undefined
+  /** A new `queuedItemId` returns the list to its top. */
+  Sent: { queuedItemId: string } | undefined
   Archive: undefined
   Organizations: undefined
 }
@@ -21,10 +22,10 @@ export type RootStackParamList = {
 
   /** `draftId` resumes a draft; `inReplyToId` answers a message; `connectionId` sets the recipient. */
   Compose: { draftId?: string; inReplyToId?: string; connectionId?: string } | undefined
-  /** Shows an attachment of a draft or an Outbox item, which share their id with the message. */
+  /** Shows an attachment of a draft, or of the Outbox item with the same id. */
   AttachmentPreview: { draftId: string; attachmentId: string }
   Scan: { draftId: string }
-  OutboxItem: { messageId: string }
+  OutboxItem: { itemId: string }
 
   Organization: { organizationId: string }
   /** With `code`, the screen starts at the confirmation. */

@@ -79,6 +79,7 @@ export function MessageList({
   return (
     <FlashList
       ref={listRef}
+      testID="message-list"
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={renderItem}

@@ -23,6 +23,7 @@ export const archive: typeof english = {
   newFolder: 'Neuer Ordner',
   createFolder: 'Ordner anlegen',
   folderName: 'Ordnername',
+  folderCreated: 'Ordner „{{name}}“ angelegt',
   nameRequired: 'Bitte geben Sie einen Namen ein.',
   nameTooLong: 'Bitte verwenden Sie höchstens {{limit}} Zeichen.',
   nameInUse: 'Sie haben bereits einen Ordner mit diesem Namen.',

@@ -21,6 +21,7 @@ export const archive = {
   newFolder: 'New folder',
   createFolder: 'Create folder',
   folderName: 'Folder name',
+  folderCreated: 'Folder “{{name}}” created',
   nameRequired: 'Please enter a name.',
   nameTooLong: 'Please use at most {{limit}} characters.',
   nameInUse: 'You already have a folder with this name.',

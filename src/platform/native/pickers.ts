@@ -19,7 +19,8 @@ async function moveToTemporaryFile(asset: DocumentPickerAsset): Promise<PickedFi
 
 async function pickDocuments(): Promise<PickedFile[]> {
   const result = await getDocumentAsync({
-    type: [...ALLOWED_MIME_TYPES],
+    // A HEIC image is converted to JPEG when it is attached.
+    type: [...ALLOWED_MIME_TYPES, 'image/heic', 'image/heif'],
     multiple: true,
     // iOS always makes a copy; without one Android returns a content URI.
     copyToCacheDirectory: Platform.OS === 'android',

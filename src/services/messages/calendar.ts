@@ -10,3 +10,9 @@ export function toCalendarDate(date: Date): string {
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS
 }
+
+/** Returns midnight in the phone's time zone, `offsetDays` after the `YYYY-MM-DD` date. */
+export function getStartOfDay(calendarDate: string, offsetDays = 0): Date {
+  const date = new Date(calendarDate)
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate() + offsetDays)
+}

@@ -156,3 +156,50 @@ test("keeps another device's edit of a different profile field", async () => {
     contactEmail: 'neu@example.org',
   })
 })
+
+describe('updates of many messages', () => {
+  const messages = Array.from({ length: 45 }, () => createMessage(connection))
+  const moves = messages.map(({ id }): Mutation => ({
+    type: 'updateMessage',
+    messageId: id,
+    update: { folderId: folder.id },
+  }))
+
+  test('all reach the server', async () => {
+    const { server } = await startSignedIn({ ...mailbox, messages })
+
+    enqueueMutations(moves)
+    await requestSync()
+
+    const folderIds = [...server.state.messages.values()].map(({ folderId }) => folderId)
+    expect(folderIds).toEqual(Array(45).fill(folder.id))
+  })
+
+  test('leave only the failed one of a batch queued', async () => {
+    const { server } = await startSignedIn({ ...mailbox, messages })
+    server.addHandlers(
+      http.patch(`*/messages/${messages[1].id}`, () => createErrorResponse(500, 'internal_error')),
+    )
+
+    enqueueMutations(moves.slice(0, 3))
+    await requestSync()
+
+    expect(listPendingMutations().map(({ mutation }) => mutation)).toEqual([moves[1]])
+  })
+})
+
+test('sends the second update of a message only after the first is accepted', async () => {
+  const { server } = await startSignedIn(mailbox)
+  const queueLengths: number[] = []
+  server.addHandlers(
+    http.patch('*/messages/:id', () => void queueLengths.push(listPendingMutations().length)),
+  )
+
+  enqueueMutations([
+    { type: 'updateMessage', messageId: message.id, update: { deletedByMember: true } },
+    { type: 'restoreMessage', message },
+  ])
+  await requestSync()
+
+  expect(queueLengths).toEqual([2, 1])
+})
