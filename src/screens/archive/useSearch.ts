@@ -4,7 +4,7 @@ import type { Message } from '@/sdk/generated/client'
 import { extendSearchIndex, searchMessages, type SearchIndex } from '@/services/search/searchIndex'
 import { useMailboxStore } from '@/store/mailboxStore'
 
-type Search = {
+export type Search = {
   results: Message[]
   /** False while older messages are still being indexed, and more results may follow. */
   isComplete: boolean
