@@ -47,7 +47,7 @@ export const NewOrganizationMessageSchema = z
       'Expected a year from 2000 to 2999',
     ).nullish(),
   })
-  .refine(({ body, attachments }) => Boolean(body?.trim()) || attachments.length > 0, {
+  .refine(({ body, attachments }) => Boolean(body?.trim() || attachments?.length), {
     path: ['body'],
     message: 'Expected a body or at least one attachment',
   })
