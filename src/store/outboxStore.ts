@@ -37,3 +37,8 @@ export function updateOutboxItem(itemId: string, changes: Partial<OutboxItem>): 
   const item = outboxStore.getRecord(itemId)
   if (item) outboxStore.saveRecords([{ ...item, ...changes }])
 }
+
+/** Whether the item has failed and no automatic retry is left. */
+export function needsManualRetry({ status, nextRetryAt }: OutboxItem): boolean {
+  return status === 'failed' && nextRetryAt === null
+}

@@ -6,7 +6,6 @@ export const outbox: typeof english = {
   emptyTitle: 'Noch nichts gesendet',
   emptyText:
     'Scannen Sie ein Dokument oder hängen Sie eine Datei an. Zu jedem Brief erhalten Sie einen Zustellnachweis.',
-  writeFirst: 'Brief schreiben',
 
   draft: 'Entwurf',
   noRecipient: 'Noch kein Empfänger',
@@ -44,5 +43,6 @@ export const outbox: typeof english = {
   deliveredTitle: 'Ihr Brief wurde zugestellt',
   deliveredText: 'Sie finden ihn mit seinem Zustellnachweis unter „Gesendet“.',
   showMessage: 'Brief ansehen',
+  editKept: 'Ihre Änderung wurde nicht gesendet. Sie bleibt als Entwurf erhalten.',
   missingTitle: 'Der Brief liegt nicht mehr im Postausgang',
 }

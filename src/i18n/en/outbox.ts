@@ -3,7 +3,6 @@ export const outbox = {
   drafts: 'Drafts',
   emptyTitle: 'Nothing sent yet',
   emptyText: 'Scan a document or attach a file. Every letter gets a proof of delivery.',
-  writeFirst: 'Write a letter',
 
   draft: 'Draft',
   noRecipient: 'No recipient yet',
@@ -41,5 +40,6 @@ export const outbox = {
   deliveredTitle: 'Your letter was delivered',
   deliveredText: 'You’ll find it under Sent, with its proof of delivery.',
   showMessage: 'Show letter',
+  editKept: 'Your edit has not been sent. It is kept as a draft.',
   missingTitle: 'This letter has left the Outbox',
 }
