@@ -6,7 +6,7 @@ import type { ErrorCode } from './generated/client'
 // `code` is any string, because a newer server may have more codes than this app knows.
 const ErrorBodySchema = z.object({ code: z.string(), message: z.string() })
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {

@@ -6,6 +6,8 @@ import type { UsageEventName } from '@/sdk/generated/client'
 import { recordUsageEventsBodyEventsMax } from '@/sdk/generated/schemas'
 import { usePreferencesStore } from '@/store/preferencesStore'
 
+import { isSystemUiOpen } from '../lock/systemUi'
+
 /** Held only in memory; events that cannot be sent are dropped. */
 let eventNames: UsageEventName[] = []
 
@@ -30,6 +32,9 @@ async function sendEvents(): Promise<void> {
 export function startUsageEvents(): Unsubscribe {
   eventNames = []
   return getPlatform().lifecycle.onChange((isInForeground) => {
-    if (!isInForeground) void sendEvents()
+    if (isInForeground || isSystemUiOpen()) return
+    // Counted on leaving, so that a launch for the background task is not counted.
+    trackEvent('app_opened')
+    void sendEvents()
   })
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n'
 import { getPlatform } from '@/platform'
 import type { Unsubscribe } from '@/platform/system'
 import { api } from '@/sdk/api'
@@ -10,28 +11,36 @@ import {
 } from '@/sdk/credentials'
 import type { SignInResult } from '@/sdk/generated/client'
 import { queryClient } from '@/sdk/queryClient'
+import { deletionRequestedStore } from '@/store/accountDeletionStore'
 import { getProfileStorage, profileStorageStore, type ProfileStorage } from '@/store/profileStorage'
 import { useSessionStore } from '@/store/sessionStore'
 import { syncedProfileStore } from '@/store/syncedStores'
 
+import { startDeletionCheck } from '../account/deletionRequest'
 import { startDownloadCleanup } from '../attachments/downloadCleanup'
 import { reportError } from '../diagnostics/reportError'
 import { startAppLock } from '../lock/appLock'
 import { startOutbox } from '../outbox/outboxScheduler'
-import { startNotifications } from '../push/notifications'
+import { clearNotifications, startNotifications } from '../push/notifications'
 import { startSync } from '../sync/syncScheduler'
+import { showToast } from '../toasts'
 import { deleteCachedData, deleteProfileData, openProfileStorage } from './profileData'
 
 let stopFunctions: Unsubscribe[] = []
 
 function activateSession(credentials: Credentials, { isRestored }: { isRestored: boolean }): void {
   const storage = getProfileStorage()
-  openAuthorization(credentials, () => expireSession(storage))
+  openAuthorization(credentials, () =>
+    deletionRequestedStore.getValue()
+      ? eraseDeletedAccount(storage.profileId)
+      : expireSession(storage),
+  )
   stopFunctions = [
     startAppLock({ isInitiallyLocked: isRestored }),
     startSync(),
     startOutbox(),
-    startNotifications(),
+    startNotifications({ isNewSession: !isRestored }),
+    startDeletionCheck(),
     startDownloadCleanup(),
   ]
   useSessionStore.setState({ status: 'signedIn' })
@@ -52,6 +61,7 @@ async function expireSession(storage: ProfileStorage): Promise<void> {
   await removeCredentials()
   await deleteCachedData(storage)
   await getPlatform().temporaryFiles.removeAllFiles()
+  await clearNotifications()
 }
 
 /** Opens the stored session, locked. It needs no network. */
@@ -86,6 +96,12 @@ export async function eraseSession(profileId: string): Promise<void> {
   await removeCredentials()
   await deleteProfileData(profileId)
   await getPlatform().temporaryFiles.removeAllFiles()
+  await clearNotifications()
+}
+
+export async function eraseDeletedAccount(profileId: string): Promise<void> {
+  await eraseSession(profileId)
+  showToast({ type: 'success', text: i18n.t('settings.accountDeleted') })
 }
 
 /** Works offline too: the server's session then lingers, but its tokens no longer exist. */
