@@ -1,4 +1,5 @@
 import { archive } from './archive'
+import { archiveExport } from './archiveExport'
 import { auth } from './auth'
 import { common } from './common'
 import { compose } from './compose'
@@ -21,6 +22,7 @@ import { viewer } from './viewer'
 
 export const de = {
   archive,
+  archiveExport,
   auth,
   common,
   compose,

@@ -1,1 +1,67 @@
-export const proof = {}
+export const proof = {
+  title: 'Proof of delivery',
+  delivered: 'Delivered',
+  deliveredAndRead: 'Delivered and read',
+  checkFailed: 'A check failed',
+  sender: 'From',
+  recipient: 'To',
+  files_one: 'File',
+  files_other: 'Files',
+
+  openedBy: 'Opened no later than',
+  notOpened: 'Not opened yet',
+  notOpenedText: 'The time appears here once the letter is opened.',
+  opened: 'Opened',
+  readReceiptPending: 'The receipt for this has not been loaded yet.',
+
+  checks: 'Checked on this phone',
+  content: {
+    passed: 'Receipt matches the letter',
+    failed: 'Receipt does not match the letter',
+    notRun: 'Letter not compared yet',
+  },
+  contentPassed_zero: 'Subject and text',
+  contentPassed_one: 'Subject, text and 1 attachment',
+  contentPassed_other: 'Subject, text and {{count}} attachments',
+  contentNotRun: 'The receipt or a downloaded file could not be read.',
+  differences: {
+    receipt: 'The receipt is damaged or belongs to another letter.',
+    time: 'The time differs.',
+    parties: 'The sender or recipient differs.',
+    subject: 'The subject differs.',
+    body: 'The text differs.',
+    attachments: 'The attachments differ.',
+    payloadHash: 'The recomputed fingerprint differs.',
+  },
+  alteredDownload: 'The copy of {{fileName}} on this phone is altered. Download it again.',
+  signature: {
+    passed: 'Seal verified',
+    failed: 'Seal is not valid',
+    notRun: 'Seal not checked yet',
+  },
+  signatureResults: {
+    valid: 'Issued by Siegelpost',
+    invalid: 'The signature does not match Siegelpost’s published key.',
+    unknownKey: 'It was made with a key that Siegelpost has not published.',
+    unchecked: 'The receipt or Siegelpost’s public key could not be loaded.',
+  },
+  checkAgain: 'Check again',
+
+  details: 'Technical details',
+  messageId: 'Letter ID',
+  issuer: 'Issuer',
+  receiptHash: { delivered: 'Delivery receipt (SHA-256)', read: 'Opening receipt (SHA-256)' },
+  bodyHash: 'Letter text (SHA-256)',
+  fileHash: '{{fileName}} (SHA-256)',
+  keyId: 'Signing key (Ed25519)',
+  detailsNote:
+    'Downloaded attachments are hashed again for this check. The others are compared by the fingerprints listed in the letter.',
+  scope:
+    'A signed, tamper-evident proof of what was delivered and when. It does not replace a signature on paper where the law requires one.',
+
+  export: 'Export proof',
+  exporting: 'Preparing the proof',
+  offlineTitle: 'The proof is not on this phone yet',
+  offlineText: 'Open it once while you are online. After that it is available offline.',
+  failedTitle: 'The proof could not be loaded',
+}

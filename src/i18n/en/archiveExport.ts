@@ -1,0 +1,22 @@
+export const archiveExport = {
+  title: 'Export my archive',
+  heading: 'Your letters in one ZIP file',
+  text: 'With each letter’s text, attachments and signed receipts. It opens without Siegelpost.',
+  scope: 'What to export',
+  everything: 'Whole archive',
+  summary_zero: 'No letters',
+  summary_one: '1 letter · about {{size}}',
+  summary_other: '{{count, number}} letters · about {{size}}',
+  archiveNote:
+    'The file also holds your personal data and has no password. Keep it somewhere safe.',
+  folderNote: 'The file holds only this folder’s letters and has no password.',
+  offline: 'Exporting needs a connection.',
+  start: 'Export',
+  exporting: 'Exporting',
+  exportingText: 'Keep this screen open until the export is finished.',
+  progress: '{{completed}} of about {{total}}',
+  readyTitle: 'Your export is ready',
+  readyText: 'Save or send the file before you leave this screen.',
+  share: 'Save or send',
+  fileName: 'Archive',
+}
