@@ -129,6 +129,7 @@ CREATE TABLE "messages" (
 	"connection_id" uuid NOT NULL,
 	"direction" "direction" NOT NULL,
 	"encrypted_content" "bytea" NOT NULL,
+	"size_bytes" integer DEFAULT 0 NOT NULL,
 	"in_reply_to_id" uuid,
 	"reply_due_on" date,
 	"delivered_at" timestamp (3) with time zone NOT NULL,
@@ -318,6 +319,7 @@ CREATE INDEX "files_cleanup_candidates" ON "files" USING btree ("created_at") WH
 CREATE INDEX "attachments_message_id_index" ON "attachments" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "attachments_file_id_profile_id_index" ON "attachments" USING btree ("file_id","profile_id");--> statement-breakpoint
 CREATE INDEX "messages_feed" ON "messages" USING btree ("profile_id","change_sequence","id");--> statement-breakpoint
+CREATE INDEX "messages_storage_usage" ON "messages" USING btree ("profile_id","size_bytes") WHERE not deleted_by_member;--> statement-breakpoint
 CREATE INDEX "messages_organization_id_delivered_at_id_index" ON "messages" USING btree ("organization_id","delivered_at","id");--> statement-breakpoint
 CREATE INDEX "messages_connection_id_delivered_at_index" ON "messages" USING btree ("connection_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "messages_in_reply_to_id_index" ON "messages" USING btree ("in_reply_to_id") WHERE in_reply_to_id is not null;--> statement-breakpoint

@@ -7,7 +7,7 @@ import { attachments, messages } from '../../src/db/schema/index.ts'
 import type { Dependencies } from '../../src/dependencies.ts'
 import { selectConnection, type ConnectionRow } from '../../src/modules/connections/queries.ts'
 import { lockMailbox } from '../../src/modules/mailbox/lockMailbox.ts'
-import { resolveAttachments } from '../../src/modules/messages/attachments.ts'
+import { resolveAttachments, sumSizeBytes } from '../../src/modules/messages/attachments.ts'
 import {
   encryptContent,
   getContentClaims,
@@ -81,6 +81,7 @@ async function insertBatch(
     ...message,
     ...columns,
     encryptedContent: encryptContent(keys, message.id, content),
+    sizeBytes: sumSizeBytes(content.attachments),
   }))
   const attachmentRows = batch.flatMap(({ id: messageId, content }) =>
     content.attachments.map(({ id, fileId }) => ({ ...parties, id, fileId, messageId })),

@@ -5,6 +5,7 @@ import {
   date,
   foreignKey,
   index,
+  integer,
   pgEnum,
   pgPolicy,
   pgTable,
@@ -40,6 +41,8 @@ export const messages = pgTable(
     direction: directionEnum().notNull(),
     /** Subject, body and attachment list as one immutable JSON document: one decryption a row. */
     encryptedContent: bytea().notNull(),
+    /** The total size of the attachments, so that storage usage needs no join. */
+    sizeBytes: integer().notNull().default(0),
     inReplyToId: uuid(),
     replyDueOn: date(),
     deliveredAt: timestamp(INSTANT).notNull(),
@@ -68,6 +71,9 @@ export const messages = pgTable(
       foreignColumns: [folders.profileId, folders.id],
     }),
     index('messages_feed').on(table.profileId, table.changeSequence, table.id),
+    index('messages_storage_usage')
+      .on(table.profileId, table.sizeBytes)
+      .where(sql`not deleted_by_member`),
     index().on(table.organizationId, table.deliveredAt, table.id),
     index().on(table.connectionId, table.deliveredAt),
     index()

@@ -23,7 +23,7 @@ test("reports zero for a new member, whatever other members' archives hold", asy
   expect(response.body).toEqual({ usedBytes: 0, messageCount: 0 })
 })
 
-test('sums the files of received and sent messages, each file once', async () => {
+test('sums the attachments of received and sent messages', async () => {
   const parties = await createConnection()
   const attachments = await createAttachments(parties.organization, 1000)
   await createInboundMessage(parties, { attachments })
@@ -34,7 +34,7 @@ test('sums the files of received and sent messages, each file once', async () =>
 
   const response = await parties.member.client.get('/account/storage')
 
-  expect(response.body).toEqual({ usedBytes: 1200, messageCount: 3 })
+  expect(response.body).toEqual({ usedBytes: 2200, messageCount: 3 })
 })
 
 test('omits a deleted message', async () => {

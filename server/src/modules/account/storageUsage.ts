@@ -1,28 +1,22 @@
-import { and, eq, sum } from 'drizzle-orm'
+import { and, count, eq, not, sum } from 'drizzle-orm'
 
 import type { MemberCaller } from '../../db/database.ts'
 import { getOnlyRow } from '../../db/rows.ts'
-import { files, messages } from '../../db/schema/index.ts'
+import { messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
-import { matchAttachedFiles } from './attachedFiles.ts'
 import type { StorageUsage } from './schemas.ts'
 
-export function getStorageUsage(
+/** A file counts once for each message that it is attached to, as in the archive export. */
+export async function getStorageUsage(
   { database }: Dependencies,
   caller: MemberCaller,
 ): Promise<StorageUsage> {
-  const isInArchive = and(
-    eq(messages.profileId, caller.profileId),
-    eq(messages.deletedByMember, false),
+  const rows = await database.runAs(caller, (transaction) =>
+    transaction
+      .select({ usedBytes: sum(messages.sizeBytes), messageCount: count() })
+      .from(messages)
+      .where(and(eq(messages.profileId, caller.profileId), not(messages.deletedByMember))),
   )
-  return database.runAs(caller, async (transaction) => {
-    const rows = await transaction
-      .select({ usedBytes: sum(files.sizeBytes) })
-      .from(files)
-      .where(matchAttachedFiles(transaction, isInArchive))
-    return {
-      usedBytes: Number(getOnlyRow(rows).usedBytes),
-      messageCount: await transaction.$count(messages, isInArchive),
-    }
-  })
+  const { usedBytes, messageCount } = getOnlyRow(rows)
+  return { usedBytes: Number(usedBytes), messageCount }
 }

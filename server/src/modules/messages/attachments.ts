@@ -11,6 +11,10 @@ import type { Attachment, AttachmentReferences } from './schemas.ts'
 
 const FOREIGN_KEY_VIOLATION = '23503'
 
+export function sumSizeBytes(attachedFiles: Attachment[]): number {
+  return attachedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
+}
+
 /** Describes the referenced files, which the sender must have uploaded, as new attachments. */
 export async function resolveAttachments(
   transaction: Transaction,
@@ -38,8 +42,7 @@ export async function resolveAttachments(
     return { id: randomUUID(), fileId, fileName, mimeType, sizeBytes, sha256 }
   })
 
-  const totalBytes = resolved.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
-  if (totalBytes > MAX_MESSAGE_SIZE_BYTES) throw new ApiError('message_too_large')
+  if (sumSizeBytes(resolved) > MAX_MESSAGE_SIZE_BYTES) throw new ApiError('message_too_large')
   return resolved
 }
 

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/apiError.ts'
 import { selectConnection, type ConnectionRow } from '../connections/queries.ts'
 import { lockMailbox } from '../mailbox/lockMailbox.ts'
 import { issueReceipt } from '../receipts/service.ts'
-import { insertAttachments, resolveAttachments } from './attachments.ts'
+import { insertAttachments, resolveAttachments, sumSizeBytes } from './attachments.ts'
 import {
   decryptContent,
   encryptContent,
@@ -78,6 +78,7 @@ async function storeDelivery(
       organizationId,
       connectionId: connection.id,
       encryptedContent,
+      sizeBytes: sumSizeBytes(content.attachments),
     })
     .onConflictDoNothing()
   // The id belongs to a message that row-level security hides from the sender.
