@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
+import { PIN_LENGTH } from '@/config/authPolicy'
+import { useIsShortWindow } from '@/hooks/useIsShortWindow'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 
@@ -10,10 +12,7 @@ import { Icon } from './Icon'
 import { IconHeading, type IconHeadingProps } from './IconHeading'
 import { PinPadKey } from './PinPadKey'
 
-const PIN_LENGTH = 6
 const DIGIT_ROWS = ['123', '456', '789']
-/** In a shorter window the icon is omitted and the keys are lower, so that all keys are visible. */
-const MIN_REGULAR_HEIGHT_PT = 740
 
 type Props = IconHeadingProps & {
   /** Receives the six digits. The keys are disabled while a returned promise is pending. */
@@ -35,7 +34,7 @@ export function PinPad({
   const { t } = useTranslation()
   const [digits, setDigits] = useState('')
   const { runAction: submitPin, isPending } = useAsyncAction(onComplete)
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_PT
+  const isCompact = useIsShortWindow()
   const rowClass = isCompact ? 'h-12 flex-row gap-2' : 'h-[60px] flex-row gap-3'
   const areKeysDisabled = isDisabled || isPending
   const filledCount = isPending ? PIN_LENGTH : digits.length

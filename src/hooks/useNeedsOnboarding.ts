@@ -1,5 +1,10 @@
+import { onboardingStartedStore } from '@/store/authStores'
 import { useMailboxStore } from '@/store/mailboxStore'
 
 export function useNeedsOnboarding(): boolean {
-  return useMailboxStore(({ profile }) => !profile?.termsAcceptedAt || !profile.hasPin)
+  const isStarted = onboardingStartedStore.useStore((state) => state.value)
+  const isIncomplete = useMailboxStore(
+    ({ profile }) => !profile?.termsAcceptedAt || !profile.hasPin,
+  )
+  return isStarted || isIncomplete
 }

@@ -18,6 +18,7 @@ import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen'
 import { OrganizationScreen } from '@/screens/organizations/OrganizationScreen'
 import { ProofScreen } from '@/screens/proof/ProofScreen'
 import { ScanScreen } from '@/screens/scan/ScanScreen'
+import { CancelPinResetScreen } from '@/screens/security/CancelPinResetScreen'
 import { ChangeEmailScreen } from '@/screens/security/ChangeEmailScreen'
 import { ChangePinScreen } from '@/screens/security/ChangePinScreen'
 import { DevicesScreen } from '@/screens/security/DevicesScreen'
@@ -72,6 +73,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Security" component={SecurityScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />
           <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+          <Stack.Screen name="CancelPinReset" component={CancelPinResetScreen} />
           <Stack.Screen name="Devices" component={DevicesScreen} />
         </Stack.Group>
       )}

@@ -43,6 +43,7 @@ export type RootStackParamList = {
   Security: undefined
   ChangePin: undefined
   ChangeEmail: undefined
+  CancelPinReset: undefined
   Devices: undefined
 }
 

@@ -28,6 +28,7 @@ export const auth: typeof english = {
   resendCountdown: 'Neuen Code senden in {{time}}',
   resendCode: 'Neuen Code senden',
   codeResent: 'Neuer Code gesendet. Es gilt der aus der neuesten E-Mail.',
+  codeExpired: 'Ihr Code ist abgelaufen. Bitte fordern Sie einen neuen an.',
   useDifferentEmail: 'Andere Adresse verwenden',
 
   pinTitle: 'Geben Sie Ihre PIN ein',

@@ -25,6 +25,7 @@ export const auth = {
   resendCountdown: 'Send a new code in {{time}}',
   resendCode: 'Send a new code',
   codeResent: 'New code sent. Use the one in the latest e-mail.',
+  codeExpired: 'Your code has expired. Please ask for a new one.',
   useDifferentEmail: 'Use a different e-mail',
 
   pinTitle: 'Enter your PIN',

@@ -1,10 +1,11 @@
 import { getPlatform } from '@/platform'
 import { api } from '@/sdk/api'
+import { hasErrorCode } from '@/sdk/errors'
 import type { SignInResult } from '@/sdk/generated/client'
 import { pinHashStore } from '@/store/authStores'
 
 import { trackEvent } from '../diagnostics/usageEvents'
-import { startSession } from '../session/session'
+import { deactivateSession, startSession } from '../session/session'
 import { hashPin } from './pinHash'
 
 export type MailedChallenge = { challengeId: string; email: string; mailedAtMs: number }
@@ -16,11 +17,6 @@ export async function requestCode(email: string): Promise<MailedChallenge> {
   return { challengeId, email, mailedAtMs: Date.now() }
 }
 
-/** Rejects with `pin_required` when the code is correct and the account has a PIN. */
-export function requestSession(answer: ChallengeAnswer, pin?: string): Promise<SignInResult> {
-  return api.createSession({ ...answer, pin, deviceName: getPlatform().device.modelName })
-}
-
 /** Stores the hash of `pin` for the app lock. An account without a PIN has not verified `pin`. */
 export function startSessionWithPin(result: SignInResult, pin?: string): Promise<void> {
   return startSession(result, async () => {
@@ -28,7 +24,23 @@ export function startSessionWithPin(result: SignInResult, pin?: string): Promise
   })
 }
 
-export async function signIn(answer: ChallengeAnswer, pin?: string): Promise<void> {
-  await startSessionWithPin(await requestSession(answer, pin), pin)
+/**
+ * Replaces the current session, if any. Resolves to `pinRequired`, and changes nothing, when the
+ * code is correct but the account has a PIN and `pin` is missing.
+ */
+export async function signIn(
+  answer: ChallengeAnswer,
+  pin?: string,
+): Promise<'signedIn' | 'pinRequired'> {
+  let result: SignInResult
+  try {
+    result = await api.createSession({ ...answer, pin, deviceName: getPlatform().device.modelName })
+  } catch (error) {
+    if (hasErrorCode(error, 'pin_required')) return 'pinRequired'
+    throw error
+  }
+  deactivateSession('signedOut')
+  await startSessionWithPin(result, pin)
   trackEvent('signed_in')
+  return 'signedIn'
 }
