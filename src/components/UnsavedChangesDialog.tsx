@@ -1,11 +1,14 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
-import { useState, type ReactNode } from 'react'
+import { useState, type ComponentProps, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmDialog } from './ConfirmDialog'
 
-/** Asks before the member leaves a form whose typed text would be lost. */
-export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactNode {
+type Wording = Pick<ComponentProps<typeof ConfirmDialog>, 'icon' | 'title' | 'text' | 'cancelLabel'>
+type Props = Partial<Wording> & { hasChanges: boolean }
+
+/** Asks before the member leaves a screen whose input, by default typed text, would be lost. */
+export function UnsavedChangesDialog({ hasChanges, ...wording }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
@@ -27,6 +30,7 @@ export function UnsavedChangesDialog({ hasChanges }: { hasChanges: boolean }): R
       cancelLabel={t('navigation.keepEditing')}
       onConfirm={leaveScreen}
       onDismiss={() => setBlockedAction(null)}
+      {...wording}
     />
   )
 }

@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import { type ReactElement, type RefObject, useEffect } from 'react'
 
 import { prepareCanvas } from '../canvas'
 import { drawScene, type Scene } from './drawScene'
 
-/** The camera's live picture, which fills its parent. */
-export function Viewfinder({ pageIndex, qrText, isTorchOn }: Scene): ReactElement {
-  const canvasRef = useRef<HTMLCanvasElement>(null)
+type Props = Scene & { canvasRef: RefObject<HTMLCanvasElement | null> }
 
+/** The camera's live picture, which fills its parent. */
+export function Viewfinder({ canvasRef, pageIndex, qrText, isTorchOn }: Props): ReactElement {
   useEffect(() => {
     const canvas = canvasRef.current
     if (!canvas) return
@@ -17,7 +17,7 @@ export function Viewfinder({ pageIndex, qrText, isTorchOn }: Scene): ReactElemen
     })
     observer.observe(canvas)
     return () => observer.disconnect()
-  }, [pageIndex, qrText, isTorchOn])
+  }, [canvasRef, pageIndex, qrText, isTorchOn])
 
   return (
     <div style={{ position: 'relative', flex: 1, alignSelf: 'stretch' }}>

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import { create } from 'zustand'
 
 import type { Camera, CameraViewProps } from '@/platform/camera'
+import { fitSize } from '@/services/scan/geometry'
 
 import { CAMERA_RESOLUTION } from '../../fakes/imageGeometry'
 import type { FakeTemporaryFiles } from '../../fakes/temporaryFiles'
@@ -19,6 +20,7 @@ const usePageIndex = create(() => 0)
 /** Creates a camera that sees a new sample page after each photo, or the controls' QR code. */
 export function createCameraView(temporaryFiles: FakeTemporaryFiles): Camera['View'] {
   return function CameraView({ ref, isTorchOn, onReady, onQrCode }: CameraViewProps): ReactElement {
+    const canvasRef = useRef<HTMLCanvasElement>(null)
     const qrText = usePreviewStore((state) => (onQrCode ? state.qrText : null))
     const scene = { pageIndex: usePageIndex(), qrText, isTorchOn }
     const reportReady = useEffectEvent(() => onReady?.())
@@ -26,7 +28,9 @@ export function createCameraView(temporaryFiles: FakeTemporaryFiles): Camera['Vi
 
     useImperativeHandle(ref, () => ({
       takePhoto: () => {
-        const context = prepareCanvas(CAMERA_RESOLUTION)
+        // As on iOS, the photo has the viewfinder's aspect ratio.
+        const { width, height } = canvasRef.current?.getBoundingClientRect() ?? CAMERA_RESOLUTION
+        const context = prepareCanvas(fitSize(width / height, CAMERA_RESOLUTION))
         drawScene(context, scene)
         usePageIndex.setState((pageIndex) => pageIndex + 1)
         return saveJpeg(temporaryFiles, context.canvas, PHOTO_JPEG_QUALITY)
@@ -43,6 +47,6 @@ export function createCameraView(temporaryFiles: FakeTemporaryFiles): Camera['Vi
       return () => clearInterval(timer)
     }, [qrText])
 
-    return <Viewfinder {...scene} />
+    return <Viewfinder canvasRef={canvasRef} {...scene} />
   }
 }

@@ -1,3 +1,51 @@
 import type { scan as english } from '../en/scan'
 
-export const scan: typeof english = {}
+export const scan: typeof english = {
+  permissionTitle: 'Kamera zum Scannen erlauben',
+  permissionText: 'Siegelpost nutzt die Kamera nur, um Ihre Seiten und Einladungscodes zu scannen.',
+  allowCamera: 'Kamera erlauben',
+  cameraFailedTitle: 'Die Kamera startet nicht',
+  cameraFailedText:
+    'Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut.',
+  turnTorchOn: 'Licht einschalten',
+  turnTorchOff: 'Licht ausschalten',
+
+  title: 'Seiten scannen',
+  chooseFileInstead: 'Stattdessen Datei wählen',
+  attachScannedPages: 'Gescannte Seiten anhängen',
+  frameHint: 'Seite im Rahmen ausrichten',
+  remainingHint_one: 'Noch Platz für {{count}} Seite',
+  remainingHint_other: 'Noch Platz für {{count}} Seiten',
+  limitHint: 'Dieser Scan ist voll. Tippen Sie auf „Fertig“ und beginnen Sie einen weiteren.',
+  introduction: 'Scannen Sie bis zu {{maxPageCount}} Seiten. Daraus wird ein PDF.',
+  editHint: 'Zum Bearbeiten antippen',
+  pageCount_one: '{{count}} Seite',
+  pageCount_other: '{{count}} Seiten',
+  takePhoto: 'Diese Seite scannen',
+  photoFailed: 'Die Aufnahme ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
+  editPage: 'Seite {{pageNumber}} bearbeiten',
+
+  pagePosition: 'Seite {{pageNumber}} von {{pageCount}}',
+  retake: 'Ersetzen',
+  retakeTitle: 'Seite {{pageNumber}} ersetzen',
+  rotate: 'Drehen',
+  crop: 'Zuschneiden',
+  moveEarlier: 'Nach vorn',
+  moveLater: 'Nach hinten',
+  keepPage: 'Seite behalten',
+  removeTitle: 'Seite {{pageNumber}} entfernen?',
+  removeText: 'Die Aufnahme wird gelöscht. Sie können die Seite erneut scannen.',
+
+  cropTitle: 'Seite zuschneiden',
+  cropHint: 'Ziehen Sie die Ecken an den Rand der Seite',
+  resetCrop: 'Ganzes Foto verwenden',
+  applyCrop: 'Übernehmen',
+  edges: { left: 'Linker Rand', top: 'Oberer Rand', right: 'Rechter Rand', bottom: 'Unterer Rand' },
+  edgeInset: '{{percent}} % abgeschnitten',
+
+  building: 'Ihr PDF wird erstellt',
+  discardTitle_one: 'Gescannte Seite verwerfen?',
+  discardTitle_other: '{{count}} gescannte Seiten verwerfen?',
+  discardText: 'Der Scan wird erst mit „Fertig“ an Ihren Brief angehängt.',
+  keepScanning: 'Weiter scannen',
+}

@@ -1,1 +1,71 @@
-export const organizations = {}
+export const organizations = {
+  link: 'Link organization',
+  activeSection: 'Linked',
+  revokedSection: 'No longer linked',
+  statuses: { active: 'Active', revoked: 'Unlinked' },
+  categories: { employer: 'Employer', insurer: 'Insurer', club: 'Club', other: 'Organization' },
+  messageCount_zero: 'No letters yet',
+  messageCount_one: '{{count}} letter',
+  messageCount_other: '{{count, number}} letters',
+  archivedCount_zero: 'No letters',
+  archivedCount_one: '{{count}} letter stays in your archive',
+  archivedCount_other: '{{count, number}} letters stay in your archive',
+  emptyTitle: 'No organizations yet',
+  emptyText:
+    'Link your employer, insurer or club with its invitation code. Its letters then arrive here.',
+
+  detailTitle: 'Organization',
+  activeSince: 'Linked since {{date}}',
+  revokedOn: 'Unlinked on {{date}}',
+  revokedText: 'To exchange letters again, ask the organization for a new invitation code.',
+  revocationPending: 'The organization will be told as soon as you are online.',
+  noMessagesActive: 'Letters from and to this organization will appear here.',
+  noMessagesRevoked: 'Your archive holds no letters from or to this organization.',
+  linkAgain: 'Link again',
+  revoke: 'Unlink',
+  revokeTitle: 'Unlink this organization?',
+  revokeText:
+    '{{name}} can no longer send you anything here, not even a last payslip or statement, and you can’t write to it. Your letters stay in the archive. Linking again takes a new code.',
+  revokeUnsent_one: '{{count}} letter to it is still in your Outbox and will not be sent.',
+  revokeUnsent_other: '{{count}} letters to it are still in your Outbox and will not be sent.',
+
+  codeTitle: 'Enter your invitation code',
+  codeText: 'You’ll find it in the letter or e-mail from your employer, insurer or club.',
+  codeLabel: 'Invitation code',
+  codeHint: '8 to 12 letters and digits. You can also paste the link.',
+  codeMalformed: 'An invitation code has 8 to 12 letters and digits.',
+  scanCode: 'Scan QR code',
+  scanHint: 'Point the camera at the QR code',
+  notAnInvitation: 'This is not an invitation code',
+  enterCodeInstead: 'Enter the code instead',
+  enterAnotherCode: 'Enter another code',
+
+  checkingCode: 'Checking your invitation…',
+  codeValid: 'Code {{code}} is valid',
+  consequencesTitle: 'When you connect',
+  consequenceDelivery: 'It can send you letters here instead of on paper.',
+  consequenceVisibility: 'It sees your name, and when you open a letter.',
+  consequenceRevocation: 'You can unlink at any time and keep your letters.',
+  connect: 'Connect',
+  connected: '{{name}} is now linked.',
+
+  failures: {
+    invalidInvitation: {
+      title: 'Invalid or used code',
+      text: 'Check it against your invitation, or ask the organization for a new one.',
+    },
+    alreadyLinked: {
+      title: 'Already linked',
+      text: 'This organization’s letters already arrive here, so you don’t need this code.',
+    },
+    rateLimited: {
+      title: 'Too many attempts',
+      text: 'For security, no further codes are checked for now. Please try again in an hour.',
+    },
+    unreachable: {
+      title: 'No connection',
+      text: 'Linking only works online. Check your connection and try again.',
+    },
+  },
+  otherFailureTitle: 'Linking failed',
+}

@@ -1,7 +1,18 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
-import { Screen } from '@/components/Screen'
+import type { ScreenProps } from '@/navigation/routes'
+import type { Invitation } from '@/services/organizations/linking'
 
-export function LinkOrganizationScreen(): ReactNode {
-  return <Screen title="LinkOrganization" />
+import { CodeEntry } from './CodeEntry'
+import { InvitationCheck } from './InvitationCheck'
+import { InvitationConfirmation } from './InvitationConfirmation'
+
+/** Leads from a typed, scanned or linked invitation code to its confirmation. */
+export function LinkOrganizationScreen({ route }: ScreenProps<'LinkOrganization'>): ReactNode {
+  const code = route.params?.code
+  const [typedInvitation, setTypedInvitation] = useState<Invitation | null>(null)
+
+  if (code) return <InvitationCheck code={code} />
+  if (typedInvitation) return <InvitationConfirmation invitation={typedInvitation} />
+  return <CodeEntry onValidInvitation={setTypedInvitation} />
 }

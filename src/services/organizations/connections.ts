@@ -20,3 +20,14 @@ export function findOrganization(
 ): Organization | undefined {
   return connections.find(({ organization }) => organization.id === organizationId)?.organization
 }
+
+/** Returns the organization's active connection, or else its newest. `connections` is oldest first. */
+export function findCurrentConnection(
+  connections: Connection[],
+  organizationId: string,
+): Connection | undefined {
+  const ownConnections = connections.filter(
+    ({ organization }) => organization.id === organizationId,
+  )
+  return findActiveConnection(ownConnections, organizationId) ?? ownConnections.at(-1)
+}

@@ -1,0 +1,29 @@
+import { getLanguage } from '@/i18n'
+import type { Connection, Message } from '@/sdk/generated/client'
+
+import { findCurrentConnection } from './connections'
+
+export type OrganizationSummary = { connection: Connection; messageCount: number }
+
+/** Returns one entry per organization, ordered by name. Its count covers all of its connections. */
+export function listOrganizationSummaries(
+  connections: Connection[],
+  messages: Message[],
+): OrganizationSummary[] {
+  const messageCounts = new Map<string, number>()
+  for (const { organizationId } of messages) {
+    messageCounts.set(organizationId, (messageCounts.get(organizationId) ?? 0) + 1)
+  }
+
+  return connections
+    .filter(
+      ({ id, organizationId }) => findCurrentConnection(connections, organizationId)?.id === id,
+    )
+    .sort((first, second) =>
+      first.organization.name.localeCompare(second.organization.name, getLanguage()),
+    )
+    .map((connection) => ({
+      connection,
+      messageCount: messageCounts.get(connection.organizationId) ?? 0,
+    }))
+}
