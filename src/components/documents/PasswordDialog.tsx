@@ -48,8 +48,8 @@ export function PasswordDialog({ rejectedPassword, onSubmit, onDismiss }: Props)
       />
       <CheckboxRow
         label={t('viewer.showPassword')}
-        isChecked={isPasswordVisible}
-        onChange={setIsPasswordVisible}
+        value={isPasswordVisible}
+        onValueChange={setIsPasswordVisible}
       />
     </ConfirmDialog>
   )

@@ -3,8 +3,6 @@ import type { message as english } from '../en/message'
 export const message: typeof english = {
   title: 'Brief',
   reply: 'Antworten',
-  continueReply: 'Antwort fortsetzen',
-  writeAgain: 'Neuer Brief',
   unlinked:
     'Sie sind mit dieser Organisation nicht mehr verknüpft. Sie können den Brief lesen, aber nicht antworten.',
   markDone: 'Als erledigt markieren',
@@ -12,6 +10,7 @@ export const message: typeof english = {
   markOpen: 'Wieder als offen markieren',
   showOrganization: 'Organisation anzeigen',
   delete: 'Aus meinem Archiv löschen',
+  deleteDetail: 'Die Organisation behält ihre Kopie.',
 
   conversation: 'Briefwechsel',
   inReplyTo: 'Antwort auf',

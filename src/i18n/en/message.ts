@@ -1,8 +1,6 @@
 export const message = {
   title: 'Letter',
   reply: 'Reply',
-  continueReply: 'Continue reply',
-  writeAgain: 'Write again',
   unlinked:
     'You are no longer linked to this organization. You can read this letter, but not reply.',
   markDone: 'Mark as done',
@@ -10,6 +8,7 @@ export const message = {
   markOpen: 'Mark as still to answer',
   showOrganization: 'Show organization',
   delete: 'Delete from my archive',
+  deleteDetail: 'The organization keeps its copy.',
 
   conversation: 'Conversation',
   inReplyTo: 'In reply to',

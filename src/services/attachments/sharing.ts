@@ -48,7 +48,7 @@ export async function shareTemporaryFile(file: TemporaryFile, signal?: AbortSign
 }
 
 /** Shares a decrypted copy under the file's own name. */
-export async function shareStoredFile(file: StoredDocument): Promise<void> {
+export async function shareStoredFile(file: StoredDocument, signal?: AbortSignal): Promise<void> {
   const { uri } = await decryptStoredFile(file)
-  await shareTemporaryFile({ uri, mimeType: file.mimeType })
+  await shareTemporaryFile({ uri, mimeType: file.mimeType }, signal)
 }
