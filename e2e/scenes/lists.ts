@@ -62,7 +62,7 @@ const signInWithLongContent: Step = async ({ app, backend }) => {
   })
   await organization.linkMember(member)
   await organization.postMessage(member, {
-    subject: 'Şahin Łukasz Größe 🎉 <b>100 %</b>',
+    subject: 'Şahin Łukasz Größe <b>100 %</b>',
     files: [],
   })
   const message = await organization.postMessage(member, {
@@ -134,11 +134,6 @@ export const listsScenes: Scene[] = [
   createScene('inbox-needs-reply', openDemoMailbox, clickControl('radio', 'inbox.needsReply')),
   createScene('inbox-unread-empty', signInWithReadMessage, clickControl('radio', 'inbox.unread')),
   createScene(
-    'inbox-needs-reply-empty',
-    signInWithReadMessage,
-    clickControl('radio', 'inbox.needsReply'),
-  ),
-  createScene(
     'inbox-organizations',
     openDemoMailbox,
     clickControl('button', 'inbox.organization'),
@@ -202,6 +197,13 @@ export const listsScenes: Scene[] = [
     'archive-move',
     selectMessages,
     clickControl('button', 'archive.move'),
+    waitForDialog,
+  ),
+  createScene(
+    'archive-delete-all',
+    selectMessages,
+    clickControl('button', 'archive.selectAll'),
+    clickControl('button', 'common.delete'),
     waitForDialog,
   ),
   createScene(

@@ -1,4 +1,4 @@
-import { getResponse, type RequestHandler } from 'msw'
+import { getResponse, type HttpHandler } from 'msw'
 
 import { createAccountHandlers } from './accountHandlers'
 import { createMessageHandlers } from './messageHandlers'
@@ -9,13 +9,15 @@ type RecordedRequest = { route: string; headers: Headers; body: unknown }
 
 export type FakeApi = ReturnType<typeof createFakeApi>
 
+/** msw clones the request and parses its URL for each handler, so other methods are left out first. */
+function filterByMethod(handlers: HttpHandler[], method: string) {
+  return handlers.filter(({ info }) => typeof info.method !== 'string' || info.method === method)
+}
+
 /** Creates an in-memory server for one member. Hand its `fetch` to a fake platform. */
 export function createFakeApi(data: FakeApiData = {}) {
   const state = createFakeApiState(data)
-  const handlers: RequestHandler[] = [
-    ...createAccountHandlers(state),
-    ...createMessageHandlers(state),
-  ]
+  const handlers: HttpHandler[] = [...createAccountHandlers(state), ...createMessageHandlers(state)]
   const requests: RecordedRequest[] = []
 
   async function fetch(url: string, init: RequestInit) {
@@ -27,7 +29,8 @@ export function createFakeApi(data: FakeApiData = {}) {
     const abortion = new Promise<never>((_resolve, reject) => {
       init.signal?.addEventListener('abort', () => reject(new Error(`Aborted ${route}`)))
     })
-    const response = await Promise.race([getResponse(handlers, request), abortion])
+    const candidates = filterByMethod(handlers, request.method)
+    const response = await Promise.race([getResponse(candidates, request), abortion])
     if (!response || response.type === 'error') throw new Error(`No response to ${route}`)
     return response
   }
@@ -37,7 +40,7 @@ export function createFakeApi(data: FakeApiData = {}) {
     requests,
     fetch,
     /** Adds msw handlers that take precedence over the earlier ones. */
-    addHandlers: (...addedHandlers: RequestHandler[]) => void handlers.unshift(...addedHandlers),
+    addHandlers: (...addedHandlers: HttpHandler[]) => void handlers.unshift(...addedHandlers),
     listRequests: (route: string) => requests.filter((request) => request.route === route),
   }
 }

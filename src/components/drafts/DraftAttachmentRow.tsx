@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { formatFileSize } from '@/i18n/formatNumber'
 import type { DraftAttachment } from '@/store/draftStore'
 
-import { IconTile } from '../IconTile'
+import { FileTypeTile } from '../documents/FileTypeTile'
 import { ListRow } from '../ListRow'
 
 type Props = { draftId: string; attachment: DraftAttachment; trailing?: ReactNode }
@@ -22,9 +22,7 @@ export function DraftAttachmentRow({ draftId, attachment, trailing }: Props): Re
       title={fileName}
       titleLineCount={2}
       subtitle={pageCount ? t('compose.pagesAndSize', { count: pageCount, size }) : size}
-      leading={
-        <IconTile icon={mimeType === 'application/pdf' ? 'file-pdf-box' : 'image-outline'} />
-      }
+      leading={<FileTypeTile mimeType={mimeType} />}
       trailing={trailing}
       onPress={() => navigation.navigate('AttachmentPreview', { draftId, attachmentId })}
     />

@@ -46,6 +46,10 @@ export const archive: typeof english = {
   moved_other: '{{count, number}} Briefe nach „{{name}}“ verschoben',
   removedFromFolder_one: 'Brief aus dem Ordner genommen',
   removedFromFolder_other: '{{count, number}} Briefe aus ihren Ordnern genommen',
+  deleteTitle: '{{total, number}} Briefe löschen?',
+  deleteText:
+    'Die Briefe werden samt Anhängen auf all Ihren Geräten entfernt. Die Organisationen behalten ihre Kopien.',
+  deleteLetters: 'Briefe löschen',
   deleted_one: 'Brief gelöscht',
   deleted_other: '{{count, number}} Briefe gelöscht',
 

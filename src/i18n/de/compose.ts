@@ -51,8 +51,6 @@ export const compose: typeof english = {
   sendSecondMessage: 'Zweiten Brief senden',
 
   previewAltered: 'Die Datei wurde auf diesem Gerät beschädigt. Bitte hängen Sie sie neu an.',
-  previewFailedTitle: 'Die Datei lässt sich nicht öffnen',
-  previewFailedText: 'Entfernen Sie sie aus dem Brief und hängen Sie sie neu an.',
 
   errors: {
     recipientRequired: 'Bitte wählen Sie, an wen der Brief geht.',

@@ -24,6 +24,7 @@ export const settings: typeof english = {
     'Ihr Gerät blockiert Mitteilungen von Siegelpost. Erlauben Sie sie in den Einstellungen des Geräts.',
 
   language: 'Sprache',
+  languageName: 'Deutsch',
   languageHint: 'Gilt auch für unsere E-Mails und für exportierte Nachweise.',
 
   storage: 'Speicher',

@@ -44,6 +44,10 @@ export const archive = {
   moved_other: '{{count, number}} letters moved to “{{name}}”',
   removedFromFolder_one: 'Letter taken out of its folder',
   removedFromFolder_other: '{{count, number}} letters taken out of their folders',
+  deleteTitle: 'Delete {{total, number}} letters?',
+  deleteText:
+    'They leave your archive on all your devices, with their attachments. The organizations keep their copies.',
+  deleteLetters: 'Delete letters',
   deleted_one: 'Letter deleted',
   deleted_other: '{{count, number}} letters deleted',
 

@@ -47,8 +47,6 @@ export const compose = {
   sendSecondMessage: 'Send second letter',
 
   previewAltered: 'This file was damaged on this phone. Please attach it again.',
-  previewFailedTitle: 'This file can’t be opened',
-  previewFailedText: 'Remove it from the letter and attach it again.',
 
   errors: {
     recipientRequired: 'Please choose who receives this letter.',

@@ -21,6 +21,7 @@ export const settings = {
     'Your phone blocks notifications from Siegelpost. Allow them in its settings, then come back.',
 
   language: 'Language',
+  languageName: 'English',
   languageHint: 'Also applies to our e-mails and to exported proofs.',
 
   storage: 'Storage used',

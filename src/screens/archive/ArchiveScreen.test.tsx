@@ -151,4 +151,19 @@ describe('selection', () => {
 
     expect(useMailboxStore.getState().messages).toMatchObject([{ subject: 'Kündigung' }])
   })
+
+  test.each([
+    ['Cancel', 10],
+    ['Delete letters', 0],
+  ])('asks before deleting ten messages, and "%s" leaves %i', async (answer, expectedCount) => {
+    const olderMessages = Array.from({ length: 7 }, () => createMessage(connection))
+    await renderArchive([...MESSAGES, ...olderMessages])
+    await pressControl('button', 'Select')
+    await pressControl('button', 'Select all')
+    await pressControl('button', 'Delete')
+
+    await pressControl('button', answer)
+
+    expect(useMailboxStore.getState().messages).toHaveLength(expectedCount)
+  })
 })

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 
 import { useToday } from '@/hooks/useToday'
 import type { Folder } from '@/sdk/generated/client'
@@ -32,7 +32,9 @@ export function useArchiveFilter(): ArchiveFilterState {
     () => filterArchive(messages, { folderId: folder?.id ?? null, dateFilter, today }),
     [messages, folder?.id, dateFilter, today],
   )
-  const search = useSearch(candidates, query)
+  // The field shows a keystroke before the list renders its results.
+  const deferredQuery = useDeferredValue(query.trim())
+  const search = useSearch(candidates, deferredQuery)
 
   function resetSearch(): void {
     setQuery('')
@@ -44,7 +46,7 @@ export function useArchiveFilter(): ArchiveFilterState {
     folder,
     query,
     dateFilter,
-    isSearching: query.trim() !== '' || dateFilter !== null,
+    isSearching: deferredQuery !== '' || dateFilter !== null,
     setFolderId,
     setQuery,
     setDateFilter,

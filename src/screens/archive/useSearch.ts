@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 
 import type { Message } from '@/sdk/generated/client'
 import { extendSearchIndex, searchMessages, type SearchIndex } from '@/services/search/searchIndex'
@@ -15,19 +15,17 @@ export function useSearch(candidates: Message[], query: string): Search {
   const messages = useMailboxStore((state) => state.messages)
   const connections = useMailboxStore((state) => state.connections)
   const [index, setIndex] = useState<SearchIndex>(() => extendSearchIndex(new Map(), messages))
-  const deferredQuery = useDeferredValue(query.trim())
+  const isIndexed = useMemo(() => messages.every(({ id }) => index.has(id)), [messages, index])
 
   useEffect(() => {
-    if (messages.every((message) => index.has(message.id))) return
+    if (isIndexed) return
     const timer = setTimeout(() => setIndex(extendSearchIndex(index, messages)))
     return () => clearTimeout(timer)
-  }, [index, messages])
+  }, [isIndexed, index, messages])
 
-  return useMemo(
-    () => ({
-      results: searchMessages(candidates, deferredQuery, index, connections),
-      isComplete: deferredQuery === '' || candidates.every((message) => index.has(message.id)),
-    }),
-    [candidates, deferredQuery, index, connections],
+  const results = useMemo(
+    () => searchMessages(candidates, query, index, connections),
+    [candidates, query, index, connections],
   )
+  return { results, isComplete: query === '' || isIndexed }
 }

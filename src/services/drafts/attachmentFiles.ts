@@ -1,3 +1,4 @@
+import type { ExportedFile } from '@/platform/files'
 import { draftStore, type DraftAttachment } from '@/store/draftStore'
 import { outboxStore } from '@/store/outboxStore'
 import { assertStorageIsOpen, getProfileStorage, type StorageKey } from '@/store/profileStorage'
@@ -8,6 +9,10 @@ const KEY_PREFIX = 'unsent.attachment.'
 
 export function getDraftFileKey(attachmentId: string): StorageKey {
   return `${KEY_PREFIX}${attachmentId}`
+}
+
+export function isIntactCopy(copy: ExportedFile, expectedSha256: string): boolean {
+  return copy.isAuthentic && copy.sha256 === expectedSha256
 }
 
 /** Call after the records that name the files are gone, so that a crash leaves only orphans. */

@@ -1,4 +1,6 @@
 // OUTBOX_RUN_COUNT=10000 npx jest outbox.property runs more sequences; OUTBOX_SEED runs others.
+import { URL as NodeUrl } from 'node:url'
+
 import fc from 'fast-check'
 
 import { draftStore } from '@/store/draftStore'
@@ -87,6 +89,8 @@ async function expectNoOrphanedFiles() {
   expect(await getProfileStorage().files.listFiles()).toHaveLength(attachments.length)
 }
 
+// msw parses each URL once per handler, which is most of the run time with Expo's URL polyfill.
+beforeAll(() => void Object.defineProperty(globalThis, 'URL', { value: NodeUrl }))
 beforeAll(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }))
 afterAll(() => jest.useRealTimers())
 

@@ -11,7 +11,7 @@ import {
 } from '@/store/outboxStore'
 import { getProfileStorage } from '@/store/profileStorage'
 
-import { getDraftFileKey } from '../drafts/attachmentFiles'
+import { getDraftFileKey, isIntactCopy } from '../drafts/attachmentFiles'
 import { getTotalSizeBytes } from '../drafts/attachments'
 import { UnsendableError } from './sendFailure'
 
@@ -41,8 +41,7 @@ async function uploadStoredFile(
   const { temporaryFiles } = getPlatform()
   const file = await getProfileStorage().files.exportFile(getDraftFileKey(id), id)
   try {
-    if (!file.isAuthentic || file.sha256 !== sha256)
-      throw new UnsendableError({ reason: 'fileAltered', fileName })
+    if (!isIntactCopy(file, sha256)) throw new UnsendableError({ reason: 'fileAltered', fileName })
     return (await uploadFile(file, options)).id
   } finally {
     await temporaryFiles.removeFile(file.uri)

@@ -1,12 +1,8 @@
 import { i18n } from '@/i18n'
 import type { Unsubscribe } from '@/platform/system'
-import { outboxStore, type OutboxItem } from '@/store/outboxStore'
+import { needsManualRetry, outboxStore } from '@/store/outboxStore'
 
 import { dismissNotification, showNotification } from './localNotifications'
-
-function needsManualRetry(item: OutboxItem | undefined): boolean {
-  return item?.status === 'failed' && item.nextRetryAt === null
-}
 
 function showFailureNotification(itemId: string): void {
   showNotification({
@@ -21,8 +17,9 @@ function showFailureNotification(itemId: string): void {
 export function startOutboxNotifications(): Unsubscribe {
   return outboxStore.useStore.subscribe((outbox, previous) => {
     for (const previousItem of previous.records.values()) {
+      const item = outbox.records.get(previousItem.id)
       const hadFailed = needsManualRetry(previousItem)
-      const hasFailed = needsManualRetry(outbox.records.get(previousItem.id))
+      const hasFailed = item !== undefined && needsManualRetry(item)
       if (hasFailed && !hadFailed) showFailureNotification(previousItem.id)
       if (hadFailed && !hasFailed) dismissNotification(previousItem.id)
     }
