@@ -39,9 +39,19 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   await runMaintenanceStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)}`)
 }
 
-export async function ensureDevDatabase(): Promise<void> {
-  const { rowCount } = await runMaintenanceStatement(
-    `select from pg_database where datname = ${pg.escapeLiteral(DEV_DATABASE_NAME)}`,
+export async function renameDatabase(databaseName: string, newName: string): Promise<void> {
+  await runMaintenanceStatement(
+    `alter database ${pg.escapeIdentifier(databaseName)} rename to ${pg.escapeIdentifier(newName)}`,
   )
-  if (rowCount === 0) await createDatabase(DEV_DATABASE_NAME)
+}
+
+export async function hasDatabase(databaseName: string): Promise<boolean> {
+  const { rowCount } = await runMaintenanceStatement(
+    `select from pg_database where datname = ${pg.escapeLiteral(databaseName)}`,
+  )
+  return rowCount === 1
+}
+
+export async function ensureDevDatabase(): Promise<void> {
+  if (!(await hasDatabase(DEV_DATABASE_NAME))) await createDatabase(DEV_DATABASE_NAME)
 }

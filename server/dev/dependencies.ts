@@ -13,7 +13,7 @@ import { DEV_DATABASE_NAME, DEV_DATABASE_URL } from './databases.ts'
 export const DATA_DIRECTORY = path.join(import.meta.dirname, '../.data', DEV_DATABASE_NAME)
 
 /** Both keys are all zeros, so that every clone can open the same development database. */
-const DEV_SECRETS: Secrets = {
+export const DEV_SECRETS: Secrets = {
   DATA_ENCRYPTION_KEY: 'AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=',
   RECEIPT_SIGNING_KEY: 'MC4CAQAwBQYDK2VwBCIEIAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA',
 }

@@ -12,6 +12,8 @@ import type { Dependencies } from '../../dependencies.ts'
 import { computePayloadHash } from './payloadHash.ts'
 import { ReceiptClaimsSchema, type Jwks, type Receipt, type ReceiptClaims } from './schemas.ts'
 
+type ReceiptFacts = Omit<ReceiptClaims, 'receiptId' | 'payloadHash'>
+
 const receiptsOfMessageQuery = prepareQuery((transaction) =>
   transaction
     .select()
@@ -21,13 +23,24 @@ const receiptsOfMessageQuery = prepareQuery((transaction) =>
     .prepare('receipts_of_message'),
 )
 
-export async function issueReceipt(
-  transaction: Transaction,
-  keys: Keys,
-  profileId: string,
-  facts: Omit<ReceiptClaims, 'receiptId' | 'payloadHash'>,
-): Promise<Receipt> {
-  const { messageId, organizationId, kind, at } = facts
+const insertReceiptQuery = prepareQuery((transaction) =>
+  transaction
+    .insert(receipts)
+    .values({
+      id: sql.placeholder('id'),
+      profileId: sql.placeholder('profileId'),
+      organizationId: sql.placeholder('organizationId'),
+      messageId: sql.placeholder('messageId'),
+      kind: sql.placeholder('kind'),
+      at: sql.placeholder('at'),
+      payloadHash: sql.placeholder('payloadHash'),
+      encryptedSignature: sql.placeholder('encryptedSignature'),
+    })
+    .prepare('insert_receipt'),
+)
+
+export async function signReceipt(keys: Keys, facts: ReceiptFacts): Promise<Receipt> {
+  const { messageId, kind, at } = facts
   const id = randomUUID()
   const attachmentHashes = facts.attachments.map((attachment) => attachment.sha256)
   const payloadHash = computePayloadHash(messageId, attachmentHashes, at)
@@ -36,18 +49,24 @@ export async function issueReceipt(
   const signature = await new CompactSign(Buffer.from(JSON.stringify(claims)))
     .setProtectedHeader({ alg: 'EdDSA', kid: keys.signingKey.keyId })
     .sign(keys.signingKey.privateKey)
-
-  await transaction.insert(receipts).values({
-    id,
-    profileId,
-    organizationId,
-    messageId,
-    kind,
-    at: new Date(at),
-    payloadHash,
-    encryptedSignature: encryptText(keys, id, signature),
-  })
   return { id, messageId, kind, at, payloadHash, signature }
+}
+
+export async function issueReceipt(
+  transaction: Transaction,
+  keys: Keys,
+  profileId: string,
+  facts: ReceiptFacts,
+): Promise<Receipt> {
+  const receipt = await signReceipt(keys, facts)
+  await insertReceiptQuery(transaction).execute({
+    ...receipt,
+    profileId,
+    organizationId: facts.organizationId,
+    at: new Date(receipt.at),
+    encryptedSignature: encryptText(keys, receipt.id, receipt.signature),
+  })
+  return receipt
 }
 
 /** Returns the `delivered` receipt, then the `read` receipt if there is one. */
