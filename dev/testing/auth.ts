@@ -72,7 +72,8 @@ export async function enterPin(pin: string, title = 'Enter your PIN') {
 }
 
 export async function enterCode(code = CORRECT_ANSWER.code) {
-  await userEvent.paste(await screen.findByLabelText('6-digit code'), code)
+  // `userEvent.paste` would blur the field, which the last digit has already unmounted.
+  await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code)
 }
 
 export async function submitEmail(email: string) {

@@ -7,8 +7,11 @@ import { applyPan, applyZoom, IDENTITY_TRANSFORM, type Size } from './zoomTransf
 
 const DOUBLE_TAP_SCALE = 2.5
 const MAX_TAP_DISTANCE_PT = 32
-/** Android decodes an image at the size of its view, which would blur when zoomed. */
-const DECODE_SIZE_MULTIPLIER = 2.5
+/**
+ * Android decodes an image at the size of its view, which would blur when zoomed. React Native's
+ * TypeScript types omit `resizeMultiplier`, so it cannot be written as an attribute.
+ */
+const ANDROID_DECODING_PROPS = { resizeMethod: 'resize', resizeMultiplier: 2.5 } as const
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 }
 
 type Props = { uri: string; label: string; onUnreadable: () => void }
@@ -70,8 +73,7 @@ export function ZoomableImage({ uri, label, onUnreadable }: Props): ReactNode {
             accessibilityLabel={label}
             source={{ uri }}
             resizeMode="contain"
-            resizeMethod="resize"
-            resizeMultiplier={DECODE_SIZE_MULTIPLIER}
+            {...ANDROID_DECODING_PROPS}
             style={{ flex: 1 }}
             onError={onUnreadable}
           />

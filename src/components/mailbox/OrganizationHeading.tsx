@@ -11,6 +11,8 @@ type Props = PropsWithChildren<{ organization: Organization; isInactive?: boolea
 
 /** An organization's logo, full name and category, centred above the children. */
 export function OrganizationHeading({ organization, isInactive, children }: Props): ReactNode {
+  const { t } = useTranslation()
+
   return (
     <View className="items-center gap-3 py-1.5">
       <OrganizationAvatar organization={organization} size="large" isInactive={isInactive} />

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { api } from '@/sdk/api'
+import { useStorageUsage } from '@/hooks/useStorageUsage'
 import { requestSync } from '@/services/sync/syncScheduler'
 import { selectIsOffline, useConnectivityStore } from '@/store/connectivityStore'
 import { useMailboxStore } from '@/store/mailboxStore'
@@ -16,7 +15,7 @@ import { Text } from '../Text'
 
 function SyncProgress({ loadedCount }: { loadedCount: number }): ReactNode {
   const { t } = useTranslation()
-  const { data: usage } = useQuery({ queryKey: ['storageUsage'], queryFn: api.getStorageUsage })
+  const { data: usage } = useStorageUsage()
   if (!usage) return null
   const totalCount = Math.max(usage.messageCount, loadedCount)
 

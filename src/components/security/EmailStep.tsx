@@ -14,7 +14,8 @@ import { Button } from '../Button'
 import { Card } from '../Card'
 import { FormTextField } from '../FormTextField'
 import { IconHeading } from '../IconHeading'
-import { Screen, type ScreenHeaderProps } from '../Screen'
+import { Screen } from '../Screen'
+import type { ScreenHeaderProps } from '../ScreenHeader'
 import { StepLayout } from './StepLayout'
 
 const EmailFormSchema = z.object({ email: EmailFieldSchema.toLowerCase() })

@@ -22,7 +22,7 @@ const MAX_PAGE_COUNT_WITH_EDIT_HINT = 3
 type Props = {
   pages: ScanPage[]
   onCapture: (capture: Capture) => Promise<void>
-  onSelectPage: (index: number) => void
+  onSelectPage: (pageId: string) => void
   onDone: () => unknown
   onChooseFile: () => unknown
 }

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
-import { UnsentWarning } from '@/components/security/UnsentWarning'
 import { TextField } from '@/components/TextField'
-import { useUnsentSummary } from '@/hooks/useUnsentSummary'
 import { deleteAccount, getDeletionErrorText } from '@/services/account/deleteAccount'
 import { DELETION_CONFIRMATION } from '@/services/account/deletionRequest'
 import { reportError } from '@/services/diagnostics/reportError'
 import { useMailboxStore } from '@/store/mailboxStore'
+
+import { UnsentWarning } from './UnsentWarning'
+import { useUnsentSummary } from './useUnsentSummary'
 
 type Props = { onExport: () => void; onDismiss: () => void }
 

@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { useSessions } from '@/hooks/useSessions'
 import { formatNumber } from '@/i18n/formatNumber'
 
-/** The rows that lead to the PIN, the sign-in address, the devices and the export. */
+/** The rows that lead to the app lock, the devices and the export. */
 export function SecuritySection(): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -23,11 +23,7 @@ export function SecuritySection(): ReactNode {
           title={t('security.title')}
           onPress={() => navigation.navigate('Security')}
         />
-        <ListRow
-          icon="at"
-          title={t('settings.signInAddress')}
-          onPress={() => navigation.navigate('ChangeEmail')}
-        />
+
         <ListRow
           icon="cellphone"
           title={t('security.devicesTitle')}

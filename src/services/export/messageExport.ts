@@ -14,6 +14,7 @@ import { decryptStoredFile, removeTemporaryFile } from '../attachments/storedFil
 import { trackEvent } from '../diagnostics/usageEvents'
 import { toCalendarDate } from '../messages/calendar'
 import { findOrganization } from '../organizations/connections'
+import { requestSync } from '../sync/syncScheduler'
 import { downloadZip } from './downloadZip'
 
 const BODY_FILE_KEY = 'cache.sharedBody'

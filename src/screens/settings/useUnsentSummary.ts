@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
+import { useUnsentCount } from '@/hooks/useUnsentCount'
 import { selectSavedDrafts } from '@/services/drafts/drafts'
 import { draftStore } from '@/store/draftStore'
 import { mutationStore } from '@/store/mutationStore'
-
-import { useUnsentCount } from './useUnsentCount'
 
 /** Lists what exists only on this phone, one kind a line. Null when there is nothing. */
 export function useUnsentSummary(): string | null {

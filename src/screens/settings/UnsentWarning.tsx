@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Banner } from '../Banner'
+import { Banner } from '@/components/Banner'
 
 /** Warns that the data in `summary`, from `useUnsentSummary`, is about to be erased. */
 export function UnsentWarning({ summary }: { summary: string }): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useUnsentSummary } from '@/hooks/useUnsentSummary'
+import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { signOut } from '@/services/session/session'
 import { showError } from '@/services/toasts'
 
-import { ConfirmDialog } from '../ConfirmDialog'
 import { UnsentWarning } from './UnsentWarning'
+import { useUnsentSummary } from './useUnsentSummary'
 
 /** Asks before signing out, and names the unsent letters, drafts and changes that would be lost. */
 export function SignOutDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
