@@ -1,17 +1,12 @@
+import { editDeliveredMessage, fillDraft, writeDraft } from '../steps/compose'
+import { clickButton, waitForText } from '../steps/controls'
+import { signInLinked } from '../steps/linking'
 import { createPdfFile } from '../support/files'
 import type { Scene } from '../support/scene'
-import {
-  editDeliveredMessage,
-  fillDraft,
-  getButton,
-  signInLinked,
-  waitForText,
-  writeDraft,
-} from './outboxSetup'
 
 export const composeScenes: Scene[] = [
   {
-    name: 'compose-no-recipient',
+    name: 'no-recipient',
     open: async ({ page, app, t }) => {
       await app.signInAsNewMember()
       await app.openScreen('Compose')
@@ -19,7 +14,7 @@ export const composeScenes: Scene[] = [
     },
   },
   {
-    name: 'compose-recipients',
+    name: 'recipients',
     open: async ({ page, app, t }) => {
       await app.openDemoMailbox()
       await app.openScreen('Compose')
@@ -28,16 +23,16 @@ export const composeScenes: Scene[] = [
     },
   },
   {
-    name: 'compose-errors',
+    name: 'errors',
     open: async (context) => {
       await context.app.openDemoMailbox()
       await context.app.openScreen('Compose')
-      await getButton(context, context.t('compose.send')).click()
+      await clickButton(context, context.t('compose.send'))
       await waitForText(context, context.t('compose.errors.subjectRequired'))
     },
   },
   {
-    name: 'compose-reply',
+    name: 'reply',
     open: async (context) => {
       const member = await context.app.openDemoMailbox()
       const { id } = await member.findMessage('Beitragsanpassung')
@@ -46,7 +41,7 @@ export const composeScenes: Scene[] = [
     },
   },
   {
-    name: 'compose-long-with-refused-file',
+    name: 'long-with-refused-file',
     open: async (context) => {
       await signInLinked(context, 'Versorgungswerk der Architektenkammern '.repeat(3).trim())
       const files = [
@@ -57,7 +52,7 @@ export const composeScenes: Scene[] = [
     },
   },
   {
-    name: 'compose-recipient-revoked',
+    name: 'recipient-revoked',
     open: async (context) => {
       const { revokeConnection } = await signInLinked(context)
       await writeDraft(context, { files: [] })
@@ -67,39 +62,39 @@ export const composeScenes: Scene[] = [
     },
   },
   {
-    name: 'compose-attach-note-dialog',
+    name: 'attach-note-dialog',
     open: async (context) => {
       await signInLinked(context)
       await writeDraft(context, { files: [] })
-      await getButton(context, context.t('compose.send')).click()
+      await clickButton(context, context.t('compose.send'))
       await waitForText(context, context.t('compose.attachBodyTitle'))
     },
   },
   {
-    name: 'compose-discard-dialog',
+    name: 'discard-dialog',
     open: async (context) => {
       await signInLinked(context)
       await writeDraft(context, { files: [] })
-      await getButton(context, context.t('compose.discardDraft')).click()
+      await clickButton(context, context.t('compose.discardDraft'))
       await waitForText(context, context.t('outbox.discardDraftTitle'))
     },
   },
   {
-    name: 'compose-resume',
+    name: 'resume',
     open: async (context) => {
       await signInLinked(context)
       await writeDraft(context, { files: [] })
-      await getButton(context, context.t('common.close')).click()
+      await clickButton(context, context.t('common.close'))
       await context.app.openScreen('Compose')
       await waitForText(context, context.t('compose.resumeTitle'))
     },
   },
-  { name: 'compose-earlier-version', open: editDeliveredMessage },
+  { name: 'earlier-version', open: editDeliveredMessage },
   {
-    name: 'compose-second-message-dialog',
+    name: 'second-message-dialog',
     open: async (context) => {
       await editDeliveredMessage(context)
-      await getButton(context, context.t('compose.send')).click()
+      await clickButton(context, context.t('compose.send'))
       await waitForText(context, context.t('compose.secondMessageTitle'))
     },
   },

@@ -1,3 +1,4 @@
+import { LONG_ORGANIZATION_NAME } from '../steps/linking'
 import { createMemberWithFeed } from '../support/feed'
 import { API_URL } from '../support/http'
 import type { Scene, SceneContext } from '../support/scene'
@@ -5,8 +6,6 @@ import type { Scene, SceneContext } from '../support/scene'
 type Step = (context: SceneContext) => Promise<unknown>
 type Role = Parameters<SceneContext['page']['getByRole']>[0]
 
-const LONG_ORGANIZATION_NAME =
-  'Gemeinnützige Wohnungsbau- und Siedlungsgenossenschaft der Eisenbahnbediensteten im Landkreis Oberspreewald-Lausitz e. G'
 const LONG_FOLDER_NAME = 'Nebenkostenabrechnungen Heidestraße 17 b'
 
 function createScene(name: string, ...steps: (Step | Step[])[]): Scene {

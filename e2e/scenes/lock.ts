@@ -1,10 +1,5 @@
-import {
-  clickButton,
-  enterWrongPins,
-  getHeading,
-  requestOwnPinReset,
-  suspendApp,
-} from '../support/authSteps'
+import { enterWrongPins, requestOwnPinReset, suspendApp } from '../steps/auth'
+import { clickButton, getHeading } from '../steps/controls'
 import type { Scene, SceneContext } from '../support/scene'
 
 async function openLockScreen(context: SceneContext) {
@@ -15,7 +10,7 @@ async function openLockScreen(context: SceneContext) {
 
 export const lockScenes: Scene[] = [
   {
-    name: 'lock',
+    name: 'pin',
     open: async (context) => {
       const { page, app } = context
       await app.signInAsNewMember()
@@ -28,7 +23,7 @@ export const lockScenes: Scene[] = [
     },
   },
   {
-    name: 'lock-blocked',
+    name: 'blocked',
     open: async (context) => {
       await openLockScreen(context)
       await enterWrongPins(context, 5)
@@ -36,7 +31,7 @@ export const lockScenes: Scene[] = [
     },
   },
   {
-    name: 'lock-forgot-pin',
+    name: 'forgot-pin',
     open: async (context) => {
       await openLockScreen(context)
       await clickButton(context, context.t('auth.forgotPin'))
@@ -44,11 +39,11 @@ export const lockScenes: Scene[] = [
     },
   },
   {
-    name: 'lock-reset-pending',
+    name: 'reset-pending',
     open: async (context) => requestOwnPinReset(context, (await openLockScreen(context)).email),
   },
   {
-    name: 'lock-reset-without-screen-lock',
+    name: 'reset-without-screen-lock',
     open: async (context) => {
       await context.app.callControl('setAuthenticator', 'none')
       await requestOwnPinReset(context, (await openLockScreen(context)).email)

@@ -1,5 +1,6 @@
 import { DEV_PIN } from '../../dev/testLogin'
-import { choosePin, clickButton, enterPin, getHeading, submitProfile } from '../support/authSteps'
+import { choosePin, enterPin, submitProfile } from '../steps/auth'
+import { clickButton, getHeading } from '../steps/controls'
 import type { Scene, SceneContext } from '../support/scene'
 
 async function openProfileStep(context: SceneContext) {
@@ -13,9 +14,9 @@ async function openPinStep(context: SceneContext) {
 }
 
 export const onboardingScenes: Scene[] = [
-  { name: 'onboarding-profile', open: openProfileStep },
+  { name: 'profile', open: openProfileStep },
   {
-    name: 'onboarding-profile-invalid',
+    name: 'profile-invalid',
     open: async (context) => {
       await openProfileStep(context)
       await context.page.getByLabel(context.t('onboarding.contactEmail')).fill('erika@')
@@ -24,7 +25,7 @@ export const onboardingScenes: Scene[] = [
     },
   },
   {
-    name: 'onboarding-weak-pin',
+    name: 'weak-pin',
     open: async (context) => {
       await openPinStep(context)
       await enterPin(context, '123456', context.t('onboarding.pinTitle'))
@@ -32,7 +33,7 @@ export const onboardingScenes: Scene[] = [
     },
   },
   {
-    name: 'onboarding-pin-unconfirmed',
+    name: 'pin-unconfirmed',
     open: async (context) => {
       await context.app.failRoute('PUT /account/pin')
       await openPinStep(context)
@@ -41,7 +42,7 @@ export const onboardingScenes: Scene[] = [
     },
   },
   {
-    name: 'onboarding-notifications',
+    name: 'notifications',
     open: async (context) => {
       await openPinStep(context)
       await choosePin(context, DEV_PIN)

@@ -1,10 +1,14 @@
+import { sendMessage } from '../steps/compose'
+import { clickButton, getButton, waitForText } from '../steps/controls'
+import {
+  LONG_ORGANIZATION_NAME,
+  openOrganizationsTab,
+  signInLinked,
+  submitCode,
+} from '../steps/linking'
 import type { Scene, SceneContext } from '../support/scene'
-import { getButton, sendMessage, signInLinked, waitForText } from './outboxSetup'
-import { openOrganizationsTab, submitCode } from './scanSetup'
 
 const UNKNOWN_CODE = 'K7M4P9XW2HQD'
-const LONG_NAME =
-  'Gemeinnützige Wohnungsbaugenossenschaft der Eisenbahnerinnen und Eisenbahner für Berlin, Brandenburg und Vorpommern eG'
 
 async function openOrganization(context: SceneContext, status: 'active' | 'revoked') {
   await openOrganizationsTab(context)
@@ -27,12 +31,12 @@ async function openConfirmation(context: SceneContext) {
 
 async function openQrScanner(context: SceneContext) {
   await openLinkScreen(context)
-  await getButton(context, context.t('organizations.scanCode')).click()
+  await clickButton(context, context.t('organizations.scanCode'))
 }
 
 export const organizationScenes: Scene[] = [
   {
-    name: 'organizations',
+    name: 'list',
     async open(context) {
       await context.app.openDemoMailbox()
       await openOrganizationsTab(context)
@@ -40,7 +44,7 @@ export const organizationScenes: Scene[] = [
     },
   },
   {
-    name: 'organizations-empty',
+    name: 'list-empty',
     async open(context) {
       await context.app.signInAsNewMember()
       await openOrganizationsTab(context)
@@ -48,43 +52,43 @@ export const organizationScenes: Scene[] = [
     },
   },
   {
-    name: 'organizations-long-offline',
+    name: 'list-long-offline',
     async open(context) {
-      await signInLinked(context, LONG_NAME)
+      await signInLinked(context, LONG_ORGANIZATION_NAME)
       await context.app.goOffline()
       await openOrganizationsTab(context)
-      await getButton(context, new RegExp(LONG_NAME)).waitFor()
+      await getButton(context, new RegExp(LONG_ORGANIZATION_NAME)).waitFor()
     },
   },
   {
-    name: 'organization-active',
+    name: 'detail-active',
     async open(context) {
       await context.app.openDemoMailbox()
       await openOrganization(context, 'active')
     },
   },
   {
-    name: 'organization-revoked',
+    name: 'detail-revoked',
     async open(context) {
       await context.app.openDemoMailbox()
       await openOrganization(context, 'revoked')
     },
   },
   {
-    name: 'organization-long-empty',
+    name: 'detail-long-empty',
     async open(context) {
-      await signInLinked(context, LONG_NAME)
+      await signInLinked(context, LONG_ORGANIZATION_NAME)
       await openOrganization(context, 'active')
     },
   },
   {
-    name: 'organization-revoke-dialog',
+    name: 'detail-revoke-dialog',
     async open(context) {
       await signInLinked(context)
       await context.app.goOffline()
       await sendMessage(context)
       await openOrganization(context, 'active')
-      await getButton(context, context.t('organizations.revoke')).click()
+      await clickButton(context, context.t('organizations.revoke'))
       await waitForText(context, context.t('organizations.revokeUnsent', { count: 1 }))
     },
   },
@@ -146,7 +150,7 @@ export const organizationScenes: Scene[] = [
     async open(context) {
       await openConfirmation(context)
       await context.app.goOffline()
-      await getButton(context, context.t('organizations.connect')).click()
+      await clickButton(context, context.t('organizations.connect'))
       await getButton(context, context.t('common.retry')).waitFor()
     },
   },

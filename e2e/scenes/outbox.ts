@@ -1,17 +1,9 @@
+import { failOnRevokedConnection, fillDraft, sendMessage, writeDraft } from '../steps/compose'
+import { clickButton, waitForText } from '../steps/controls'
+import { signInLinked } from '../steps/linking'
 import type { Scene } from '../support/scene'
-import { composeScenes } from './compose'
-import {
-  failOnRevokedConnection,
-  fillDraft,
-  getButton,
-  sendMessage,
-  signInLinked,
-  waitForText,
-  writeDraft,
-} from './outboxSetup'
 
 export const outboxScenes: Scene[] = [
-  ...composeScenes,
   {
     name: 'sent-loading',
     open: async ({ page, app, backend }) => {
@@ -38,7 +30,7 @@ export const outboxScenes: Scene[] = [
       await app.holdRoute('POST /messages')
       await app.openScreen('Compose', { inReplyToId: id })
       await fillDraft(context, {})
-      await getButton(context, t('compose.send')).click()
+      await clickButton(context, t('compose.send'))
       await waitForText(context, t('outbox.uploadingPercent', { percent: 100 }))
     },
   },
@@ -48,7 +40,7 @@ export const outboxScenes: Scene[] = [
       await signInLinked(context, 'Versorgungswerk der Architektenkammern '.repeat(3).trim())
       await context.app.goOffline()
       await writeDraft(context, { files: [] })
-      await getButton(context, context.t('common.close')).click()
+      await clickButton(context, context.t('common.close'))
       await sendMessage(context, { subject: 'Kostenerstattung'.repeat(9) })
       await waitForText(context, context.t('outbox.waitingForNetwork'))
     },
@@ -60,7 +52,7 @@ export const outboxScenes: Scene[] = [
       await signInLinked(context)
       await context.app.failRoute('POST /messages')
       await sendMessage(context)
-      await getButton(context, context.t('common.discard')).click()
+      await clickButton(context, context.t('common.discard'))
       await waitForText(context, context.t('outbox.discardTexts.unknown'))
     },
   },
@@ -68,7 +60,7 @@ export const outboxScenes: Scene[] = [
     name: 'item-failed',
     open: async (context) => {
       await failOnRevokedConnection(context)
-      await getButton(context, /Reisekosten/).click()
+      await clickButton(context, /Reisekosten/)
       await waitForText(context, 'Ausweis.pdf')
     },
   },
@@ -78,7 +70,7 @@ export const outboxScenes: Scene[] = [
       await signInLinked(context)
       await context.app.goOffline()
       await sendMessage(context)
-      await getButton(context, /Reisekosten/).click()
+      await clickButton(context, /Reisekosten/)
       await context.app.goOnline()
       await waitForText(context, context.t('outbox.deliveredTitle'))
     },

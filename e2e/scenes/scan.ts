@@ -1,7 +1,6 @@
+import { clickButton, getButton, openDialog, waitForText } from '../steps/controls'
+import { capturePages, getThumbnail, openScanner } from '../steps/scan'
 import type { Scene, SceneContext } from '../support/scene'
-import { organizationScenes } from './organizations'
-import { getButton, waitForText } from './outboxSetup'
-import { capturePages, getThumbnail, openScanner } from './scanSetup'
 
 async function scanPages(context: SceneContext, pageCount: number) {
   await openScanner(context)
@@ -14,13 +13,7 @@ async function reviewLastPage(context: SceneContext, pageCount: number) {
   await getButton(context, context.t('scan.keepPage')).waitFor()
 }
 
-async function openDialog(context: SceneContext, buttonName: string) {
-  await getButton(context, buttonName).click()
-  await context.page.getByRole('dialog').waitFor()
-}
-
 export const scanScenes: Scene[] = [
-  ...organizationScenes,
   {
     name: 'camera-denied',
     async open(context) {
@@ -61,7 +54,7 @@ export const scanScenes: Scene[] = [
     name: 'page-crop',
     async open(context) {
       await reviewLastPage(context, 1)
-      await getButton(context, context.t('scan.crop')).click()
+      await clickButton(context, context.t('scan.crop'))
       await waitForText(context, context.t('scan.cropHint'))
     },
   },

@@ -1,11 +1,6 @@
 import { DEV_PIN } from '../../dev/testLogin'
-import {
-  clickButton,
-  createRemoteSession,
-  enterPin,
-  getHeading,
-  requestRemotePinReset,
-} from '../support/authSteps'
+import { createRemoteSession, enterPin, requestRemotePinReset } from '../steps/auth'
+import { clickButton, getHeading } from '../steps/controls'
 import type { Scene, SceneContext } from '../support/scene'
 
 async function openDevices(context: SceneContext, deviceNames: (string | undefined)[]) {
@@ -22,7 +17,7 @@ async function showResetBanner(context: SceneContext) {
 
 export const securityScenes: Scene[] = [
   {
-    name: 'security',
+    name: 'overview',
     open: async ({ page, app }) => {
       await app.signInAsNewMember()
       await app.openScreen('Security')

@@ -1,12 +1,5 @@
-import {
-  clickButton,
-  enterPin,
-  getHeading,
-  openSignIn,
-  submitEmail,
-  verifyEmail,
-  WRONG_PIN,
-} from '../support/authSteps'
+import { enterPin, openSignIn, submitEmail, verifyEmail, WRONG_PIN } from '../steps/auth'
+import { clickButton, getHeading } from '../steps/controls'
 import { createEmailAddress } from '../support/backend'
 import type { Scene, SceneContext } from '../support/scene'
 

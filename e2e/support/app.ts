@@ -1,7 +1,8 @@
+import { buffer } from 'node:stream/consumers'
+
 import type { Locator, Page } from '@playwright/test'
 
 import type { PreviewControls } from '../../dev/browser/previewControls'
-import { DEV_PIN } from '../../dev/testLogin'
 import type { RootStackParamList } from '../../src/navigation/routes'
 import type { Backend, MemberOptions } from './backend'
 import type { TestFile } from './files'
@@ -9,11 +10,6 @@ import type { Member } from './member'
 import { failRoute, holdRoute, type Failure } from './routes'
 
 export type App = ReturnType<typeof createApp>
-
-/** Types the PIN on the PIN pad, which the app shows after a reload. */
-export async function unlockApp(page: Page, pin = DEV_PIN): Promise<void> {
-  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click()
-}
 
 /** Drives the preview on `page`. */
 export function createApp(page: Page, backend: Backend) {
@@ -63,6 +59,13 @@ export function createApp(page: Page, backend: Backend) {
       params?: RootStackParamList[Name],
     ) {
       return callControl('openScreen', name, params)
+    },
+
+    /** Clicks `button` and returns the file that the app hands to the share sheet. */
+    async shareFile(button: Locator): Promise<TestFile> {
+      const [download] = await Promise.all([page.waitForEvent('download'), button.click()])
+      const bytes = await buffer(await download.createReadStream())
+      return { fileName: download.suggestedFilename(), bytes }
     },
 
     /** Clicks `button` and answers the file chooser that it opens. */

@@ -1,4 +1,7 @@
+import { buffer } from 'node:stream/consumers'
+
 import { PageSizes, PDFDocument } from 'pdf-lib'
+import PdfKitDocument from 'pdfkit'
 
 export type TestFile = { fileName: string; bytes: Buffer }
 
@@ -17,4 +20,11 @@ export async function createPdfFile({
   const content = await pdf.save()
   const padding = Buffer.alloc(Math.max(sizeBytes - content.length, 0), ' ')
   return { fileName, bytes: Buffer.concat([content, padding]) }
+}
+
+/** Uses PDFKit, because pdf-lib cannot encrypt. */
+export async function createProtectedPdfFile(userPassword: string): Promise<TestFile> {
+  const pdf = new PdfKitDocument({ size: 'A4', userPassword })
+  pdf.text('Entgeltabrechnung').end()
+  return { fileName: 'Entgeltabrechnung.pdf', bytes: await buffer(pdf) }
 }

@@ -14,7 +14,7 @@ export type SceneContext = {
 }
 
 /** One state of one screen. `open` starts on a blank page and resolves once the state shows. */
-export type Scene = { name: string; open: (context: SceneContext) => Promise<void> }
+export type Scene = { name: string; open: (context: SceneContext) => Promise<unknown> }
 
 const STABILITY_LIMITS = { minUnchangedFrameCount: 6, maxFrameCount: 40 }
 

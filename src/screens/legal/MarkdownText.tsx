@@ -10,6 +10,10 @@ import { showError } from '@/services/toasts'
 
 const ALLOWED_URL_PATTERN = /^(https?|mailto|tel):/i
 
+const HEADING_OVERRIDES = Object.fromEntries(
+  ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((tag) => [tag, { props: { role: 'heading' } }]),
+)
+
 function createStyles(colors: Palette): NativeOptions['styles'] {
   const text = {
     fontFamily: fontFamilies.regular,
@@ -64,6 +68,7 @@ export function MarkdownText({ markdown }: { markdown: string }): ReactNode {
       options={{
         styles,
         renderRule,
+        overrides: HEADING_OVERRIDES,
         onLinkPress: openLink,
         disableParsingRawHTML: true,
         forceBlock: true,

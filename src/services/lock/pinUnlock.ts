@@ -51,8 +51,7 @@ async function reconcilePin(pin: string, match: PinMatch): Promise<void> {
 /** Returns whether `pin` has unlocked the app. It needs no network. */
 export async function unlockWithPin(pin: string): Promise<boolean> {
   const match = await findPinMatch(pin)
-  // Checked and counted in one synchronous step, before the result shows, so that neither
-  // concurrent calls nor a killed app gain an attempt.
+  // Counted before the result shows, so that killing the app gains no attempt.
   if (getRemainingAttemptCount() === 0) return false
   wrongPinCountStore.saveValue(match ? 0 : wrongPinCountStore.getValue() + 1)
   if (!match) return false

@@ -1,19 +1,11 @@
 import { DEV_PIN } from '../../dev/testLogin'
-import { unlockApp as typePin } from './app'
-import { createEmailAddress } from './backend'
-import { API_URL } from './http'
-import type { Member } from './member'
-import type { SceneContext } from './scene'
+import { createEmailAddress } from '../support/backend'
+import { API_URL } from '../support/http'
+import type { Member } from '../support/member'
+import type { SceneContext } from '../support/scene'
+import { clickButton, getHeading } from './controls'
 
 export const WRONG_PIN = '905172'
-
-export function clickButton({ page }: SceneContext, name: string) {
-  return page.getByRole('button', { name, exact: true }).click()
-}
-
-export function getHeading({ page }: SceneContext, name: string) {
-  return page.getByRole('heading', { name, exact: true })
-}
 
 /** Waits for the PIN pad that has the heading `title`, and types `pin`. */
 export async function enterPin(
@@ -22,7 +14,7 @@ export async function enterPin(
   title: string = context.t('auth.pinTitle'),
 ) {
   await getHeading(context, title).waitFor()
-  await typePin(context.page, pin)
+  for (const digit of pin) await clickButton(context, digit)
 }
 
 export async function submitEmail(context: SceneContext, email: string) {

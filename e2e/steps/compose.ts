@@ -1,23 +1,9 @@
 import { createPdfFile, type TestFile } from '../support/files'
 import type { SceneContext } from '../support/scene'
+import { clickButton, getButton, waitForText } from './controls'
+import { signInLinked } from './linking'
 
 type Content = { subject?: string; body?: string; files?: TestFile[] }
-
-export function getButton({ page }: SceneContext, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-export async function waitForText({ page }: SceneContext, text: string) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor()
-}
-
-export async function signInLinked({ app, backend }: SceneContext, name?: string) {
-  const member = await app.signInAsNewMember()
-  const organization = await backend.createOrganization({ name })
-  const { connectionId } = await organization.linkMember(member)
-  await app.sync()
-  return { revokeConnection: () => organization.revokeConnection(connectionId) }
-}
 
 export async function fillDraft(context: SceneContext, { subject, body, files }: Content) {
   const { page, app, t } = context
@@ -45,7 +31,7 @@ export async function writeDraft(context: SceneContext, content: Content = {}) {
 
 export async function sendMessage(context: SceneContext, content: Content = {}) {
   await writeDraft(context, content)
-  await getButton(context, context.t('compose.send')).click()
+  await clickButton(context, context.t('compose.send'))
 }
 
 export async function failOnRevokedConnection(context: SceneContext) {
@@ -63,8 +49,8 @@ export async function editDeliveredMessage(context: SceneContext) {
   await signInLinked(context)
   const releaseRequest = await app.holdRoute('POST /messages')
   await Promise.all([page.waitForRequest('**/messages'), sendMessage(context)])
-  await getButton(context, /Reisekosten/).click()
-  await getButton(context, t('common.edit')).click()
+  await clickButton(context, /Reisekosten/)
+  await clickButton(context, t('common.edit'))
   await releaseRequest()
   await getButton(context, t('compose.showEarlierVersion')).waitFor()
 }
