@@ -7,7 +7,13 @@ const MAX_LIMIT = 1_000
 
 /** The metadata replaces the generated description, which calls a coerced number nullable. */
 export function createLimitSchema(defaultLimit: number): z.ZodType<number> {
-  return z.coerce.number().int().min(1).max(MAX_LIMIT).default(defaultLimit).meta({ type: 'integer', minimum: 1, maximum: MAX_LIMIT, default: defaultLimit })
+  return z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_LIMIT)
+    .default(defaultLimit)
+    .meta({ type: 'integer', minimum: 1, maximum: MAX_LIMIT, default: defaultLimit })
 }
 
 export const PageQuerySchema = z.object({

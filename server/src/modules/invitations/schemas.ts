@@ -19,13 +19,10 @@ export const NewInvitationSchema = z.object({
     .datetime({ offset: true })
     .nullish()
     .meta({ description: 'Defaults to 30 days from now.', example: '2027-03-01T00:00:00.000Z' }),
-  relink: z
-    .boolean()
-    .nullish()
-    .meta({
-      description: 'Asserts that a reference linked before is still the same person.',
-      example: false,
-    }),
+  relink: z.boolean().nullish().meta({
+    description: 'Asserts that a reference linked before is still the same person.',
+    example: false,
+  }),
 })
 
 export const IssuedInvitationSchema = z
