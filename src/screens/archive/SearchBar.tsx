@@ -44,7 +44,6 @@ export function SearchBar({
           icon: dateFilter ? 'calendar-check' : 'calendar-outline',
           label: dateLabel,
           accessibilityLabel: t('archive.dateFilter', { label: dateLabel }),
-          variant: dateFilter ? 'primary' : 'text',
           onPress: () => setOpenSheet('presets'),
         }}
       />

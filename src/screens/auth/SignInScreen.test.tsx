@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import {
-  enableCredentialChecks,
-  enterCode,
-  enterPin,
-  pressButton,
-  submitEmail,
-  WRONG_PIN,
-} from '../../../dev/testing/auth'
+import { enableCredentialChecks, WRONG_PIN } from '../../../dev/testing/auth'
 import { renderApp } from '../../../dev/testing/renderScreen'
 import { startSignedOut } from '../../../dev/testing/session'
+import { enterCode, enterPin, pressButton, submitEmail } from '../../../dev/testing/userActions'
 import { DEV_PIN } from '../../../dev/testLogin'
 
 async function startSignIn(email = 'erika@example.org') {

@@ -15,7 +15,11 @@ import { OrganizationAvatar } from '@/components/mailbox/OrganizationAvatar'
 import { RadioRow } from '@/components/RadioRow'
 import { useRecipient } from '@/hooks/useRecipient'
 import { updateDraft } from '@/services/drafts/drafts'
-import { findActiveConnection, listActiveConnections } from '@/services/organizations/connections'
+import {
+  findActiveConnection,
+  listActiveConnections,
+  listOrganizations,
+} from '@/services/organizations/connections'
 import type { Draft } from '@/store/draftStore'
 import { useMailboxStore } from '@/store/mailboxStore'
 
@@ -78,7 +82,7 @@ export function RecipientField({ draft, error }: { draft: Draft; error?: string 
         onDismiss={() => setIsSheetVisible(false)}
       >
         <View role="radiogroup" aria-label={t('compose.recipient')}>
-          {listActiveConnections(connections).map(({ organization }) => (
+          {listOrganizations(listActiveConnections(connections)).map((organization) => (
             <RadioRow
               key={organization.id}
               title={organization.name}

@@ -9,12 +9,8 @@ import { IconTile } from '@/components/IconTile'
 import { OrganizationAvatar } from '@/components/mailbox/OrganizationAvatar'
 import { RadioRow } from '@/components/RadioRow'
 import type { Organization } from '@/sdk/generated/client'
-import {
-  INBOX_FILTERS,
-  listSenders,
-  type InboxFilter,
-  type InboxMessages,
-} from '@/services/messages/inbox'
+import { INBOX_FILTERS, type InboxFilter, type InboxMessages } from '@/services/messages/inbox'
+import { listOrganizations } from '@/services/organizations/connections'
 import { useMailboxStore } from '@/store/mailboxStore'
 
 type Props = {
@@ -81,7 +77,7 @@ export function InboxFilters({
             isSelected={sender === null}
             onPress={() => selectSender(null)}
           />
-          {listSenders(connections).map((organization) => (
+          {listOrganizations(connections).map((organization) => (
             <RadioRow
               key={organization.id}
               title={organization.name}

@@ -27,7 +27,8 @@ export function InvitationFailure({ failure, onRetry }: Props): ReactNode {
   useAnnouncement(title)
 
   function getPrimaryAction(): Action {
-    if (reason === 'alreadyLinked') return { label: t('common.done'), onPress: goBack }
+    if (reason === 'alreadyLinked' || reason === 'rateLimited')
+      return { label: t('common.done'), onPress: goBack }
     if (reason !== 'invalidInvitation') return { label: t('common.retry'), onPress: onRetry }
     return {
       label: t('organizations.enterAnotherCode'),

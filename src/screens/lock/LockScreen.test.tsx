@@ -2,15 +2,10 @@ import { act, screen } from '@testing-library/react-native'
 
 import { biometricsEnabledStore, wrongPinCountStore } from '@/store/lockStore'
 
-import {
-  enableCredentialChecks,
-  enterCode,
-  enterPin,
-  pressButton,
-  WRONG_PIN,
-} from '../../../dev/testing/auth'
+import { enableCredentialChecks, WRONG_PIN } from '../../../dev/testing/auth'
 import { renderApp } from '../../../dev/testing/renderScreen'
 import { restartApp, startSignedIn } from '../../../dev/testing/session'
+import { enterCode, enterPin, pressButton } from '../../../dev/testing/userActions'
 import { DEV_PIN } from '../../../dev/testLogin'
 
 async function renderLockedApp({ wrongPinCount = 0, isBiometricsEnabled = false } = {}) {

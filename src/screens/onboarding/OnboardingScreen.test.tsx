@@ -6,14 +6,13 @@ import { savePin } from '@/services/auth/pin'
 import {
   createNewProfile,
   enableCredentialChecks,
-  enterPin,
   NEW_PIN,
-  pressButton,
   WRONG_PIN,
 } from '../../../dev/testing/auth'
 import { createProfile } from '../../../dev/testing/factories'
 import { renderApp } from '../../../dev/testing/renderScreen'
 import { restartApp, startSignedIn } from '../../../dev/testing/session'
+import { enterPin, pressButton } from '../../../dev/testing/userActions'
 
 async function startOnboarding(profile = createNewProfile()) {
   const app = await startSignedIn({ profile })

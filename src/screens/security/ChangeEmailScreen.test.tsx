@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { http } from 'msw'
 
-import {
-  enableCredentialChecks,
-  enterCode,
-  enterPin,
-  pressButton,
-  submitEmail,
-} from '../../../dev/testing/auth'
+import { enableCredentialChecks } from '../../../dev/testing/auth'
 import { createErrorResponse } from '../../../dev/testing/fakeApi/responses'
 import { renderScreen } from '../../../dev/testing/renderScreen'
 import { startSignedIn } from '../../../dev/testing/session'
+import { enterCode, enterPin, pressButton, submitEmail } from '../../../dev/testing/userActions'
 import { DEV_PIN } from '../../../dev/testLogin'
 
 async function startChange(email: string) {

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { enableCredentialChecks, enterPin, NEW_PIN, WRONG_PIN } from '../../../dev/testing/auth'
+import { enableCredentialChecks, NEW_PIN, WRONG_PIN } from '../../../dev/testing/auth'
 import { renderScreen } from '../../../dev/testing/renderScreen'
 import { startSignedIn } from '../../../dev/testing/session'
+import { enterPin } from '../../../dev/testing/userActions'
 import { DEV_PIN } from '../../../dev/testLogin'
 
 test('refuses a wrong current PIN before asking for a new one', async () => {

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto'
 import { act, screen } from '@testing-library/react-native'
 import { http, HttpResponse } from 'msw'
 
-import { pressButton } from '../../../dev/testing/auth'
 import { createErrorResponse } from '../../../dev/testing/fakeApi/responses'
 import { renderScreen } from '../../../dev/testing/renderScreen'
 import { startSignedIn } from '../../../dev/testing/session'
+import { pressButton } from '../../../dev/testing/userActions'
 
 function createSession(deviceName: string, isCurrent: boolean) {
   const time = '2027-01-04T09:00:00.000Z'

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button'
 import { DiscardDialog } from '@/components/drafts/DiscardDialog'
 import { IconButton } from '@/components/IconButton'
 import { editOutboxItem, removeOutboxItem, retryOutboxItem } from '@/services/outbox/outboxActions'
+import { requestSync } from '@/services/sync/syncScheduler'
 import type { OutboxItem } from '@/store/outboxStore'
 
 type Props = {
@@ -16,13 +17,20 @@ type Props = {
   onDiscard?: () => void
 }
 
-/** Try again, Edit and Discard. Only a failed item offers the first. */
+/** Try again, Edit and Discard. An uploading item lacks the first. */
 export function OutboxActions({ item, layout, onEdit, onDiscard }: Props): ReactNode {
   const { t } = useTranslation()
   const [isDialogVisible, setIsDialogVisible] = useState(false)
-  const hasFailed = item.status === 'failed'
+  const canRetry = item.status !== 'uploading'
 
-  const retryAction = { label: t('common.retry'), onPress: (): void => retryOutboxItem(item.id) }
+  const retryAction = {
+    label: t('common.retry'),
+    onPress: (): Promise<void> => {
+      retryOutboxItem(item.id)
+      // A queued item waits until a sync has reached the server.
+      return requestSync()
+    },
+  }
   const discardAction = {
     label: t('common.discard'),
     onPress: (): void => setIsDialogVisible(true),
@@ -43,20 +51,20 @@ export function OutboxActions({ item, layout, onEdit, onDiscard }: Props): React
     <>
       {layout === 'row' ? (
         <View className="flex-row flex-wrap">
-          {hasFailed && <Button size="compact" variant="outlined" {...retryAction} />}
-          <Button size="compact" variant={hasFailed ? 'text' : 'outlined'} {...editAction} />
+          {canRetry && <Button size="compact" variant="outlined" {...retryAction} />}
+          <Button size="compact" variant={canRetry ? 'text' : 'outlined'} {...editAction} />
           <Button size="compact" variant="text" {...discardAction} />
         </View>
       ) : (
         <View className="flex-row flex-wrap items-center justify-center gap-2.5">
           <View className="max-w-full grow">
-            {hasFailed ? (
+            {canRetry ? (
               <Button icon="refresh" {...retryAction} />
             ) : (
               <Button icon="pencil-outline" {...editAction} />
             )}
           </View>
-          {hasFailed && <IconButton variant="outlined" icon="pencil-outline" {...editAction} />}
+          {canRetry && <IconButton variant="outlined" icon="pencil-outline" {...editAction} />}
           <IconButton variant="outlined" icon="delete-outline" {...discardAction} />
         </View>
       )}

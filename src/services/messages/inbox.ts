@@ -1,4 +1,4 @@
-import type { Connection, Message, Organization } from '@/sdk/generated/client'
+import type { Message } from '@/sdk/generated/client'
 
 import { needsReply } from './actions'
 import { isUnread } from './unread'
@@ -16,12 +16,4 @@ export function filterInbox(messages: Message[], organizationId: string | null):
       (organizationId === null || message.organizationId === organizationId),
   )
   return { all, unread: all.filter(isUnread), needsReply: all.filter(needsReply) }
-}
-
-/** Returns each organization once, by name, including those whose connection is revoked. */
-export function listSenders(connections: Connection[]): Organization[] {
-  const organizations = new Map(
-    connections.map(({ organization }) => [organization.id, organization]),
-  )
-  return [...organizations.values()].sort((first, second) => first.name.localeCompare(second.name))
 }

@@ -1,7 +1,18 @@
+import { getLanguage } from '@/i18n'
 import type { Connection, Organization } from '@/sdk/generated/client'
 
 export function listActiveConnections(connections: Connection[]): Connection[] {
   return connections.filter(({ status }) => status === 'active')
+}
+
+/** Returns the organization of each connection once, ordered by name. */
+export function listOrganizations(connections: Connection[]): Organization[] {
+  const organizations = new Map(
+    connections.map(({ organization }) => [organization.id, organization]),
+  )
+  return [...organizations.values()].sort((first, second) =>
+    first.name.localeCompare(second.name, getLanguage()),
+  )
 }
 
 export function findActiveConnection(

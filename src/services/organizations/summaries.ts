@@ -1,7 +1,6 @@
-import { getLanguage } from '@/i18n'
 import type { Connection, Message } from '@/sdk/generated/client'
 
-import { findCurrentConnection } from './connections'
+import { findCurrentConnection, listOrganizations } from './connections'
 
 export type OrganizationSummary = { connection: Connection; messageCount: number }
 
@@ -15,13 +14,8 @@ export function listOrganizationSummaries(
     messageCounts.set(organizationId, (messageCounts.get(organizationId) ?? 0) + 1)
   }
 
-  return connections
-    .filter(
-      ({ id, organizationId }) => findCurrentConnection(connections, organizationId)?.id === id,
-    )
-    .sort((first, second) =>
-      first.organization.name.localeCompare(second.organization.name, getLanguage()),
-    )
+  return listOrganizations(connections)
+    .flatMap(({ id }) => findCurrentConnection(connections, id) ?? [])
     .map((connection) => ({
       connection,
       messageCount: messageCounts.get(connection.organizationId) ?? 0,
