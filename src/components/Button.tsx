@@ -22,6 +22,8 @@ export type ButtonProps = Action & {
   size?: keyof typeof SIZES
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string
+  /** For a button whose surroundings cannot grow with it. */
+  maxFontScale?: number
 }
 
 /** A pill button whose label wraps. It fills a column's width and fits its label in a row. */
@@ -30,6 +32,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   accessibilityLabel = label,
+  maxFontScale,
   ...action
 }: ButtonProps): ReactNode {
   const { className: variantClass, tone } = VARIANTS[variant]
@@ -45,7 +48,13 @@ export function Button({
       iconSize={iconSize}
       className={`py-2 ${heightClass} ${sizeClass} ${variantClass}`}
     >
-      <Text variant={textVariant} weight="semibold" tone={tone} className="text-center">
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        tone={tone}
+        className="text-center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
     </ButtonBase>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { shadows } from '@/config/layout'
+import { MAX_CONSTRAINED_FONT_SCALE } from '@/config/typography'
 
 import { Button } from './Button'
 import type { IconAction } from './IconButton'
@@ -13,7 +14,7 @@ export const FLOATING_BUTTON_PADDING_PT = 96
 export function FloatingButton(action: IconAction): ReactNode {
   return (
     <View className="absolute bottom-4 right-4 max-w-[90%] rounded-[26px]" style={shadows.floating}>
-      <Button {...action} />
+      <Button maxFontScale={MAX_CONSTRAINED_FONT_SCALE} {...action} />
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { TOUCH_TARGET_PT } from '@/config/layout'
@@ -10,8 +10,10 @@ import { IconButton, type IconAction } from './IconButton'
 import { Text } from './Text'
 
 const MIN_TOP_INSET_PT = 7
-/** Longer titles, such as file names, are set smaller. */
-const MAX_LARGE_TITLE_LENGTH = 23
+/** The width of one character of a large title, on average. */
+const CHARACTER_WIDTH_PT = 11.5
+/** The width of the bar's padding and of a button on each side. */
+const CONTROLS_WIDTH_PT = 120
 
 export type ScreenHeaderProps = {
   title: string
@@ -30,6 +32,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const { width, fontScale } = useWindowDimensions()
+  const titleScale = Math.min(fontScale, MAX_CONSTRAINED_FONT_SCALE)
+  const fitsLargeTitle = title.length * CHARACTER_WIDTH_PT * titleScale <= width - CONTROLS_WIDTH_PT
   // Equal widths on both sides keep the title centred.
   const sideStyle = { width: Math.max(actions.length, 1) * TOUCH_TARGET_PT }
 
@@ -54,7 +59,7 @@ export function ScreenHeader({
         </View>
         <Text
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subject' : 'heading'}
+          variant={fitsLargeTitle ? 'heading' : 'subject'}
           weight="semibold"
           tone="onHeader"
           className="flex-1 text-center"

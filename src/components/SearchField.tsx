@@ -27,7 +27,7 @@ export function SearchField({ label, value, onChangeText, action }: Props): Reac
       className="flex-row flex-wrap items-center rounded-3xl bg-surface px-0.5"
       style={shadows.card}
     >
-      <View className="grow basis-44 flex-row items-center pl-4">
+      <View className="grow basis-40 flex-row items-center pl-4">
         <Icon name="magnify" tone="muted" />
         <TextInput
           role="searchbox"

@@ -45,7 +45,7 @@ export function ToastMessage({ type, message, actionLabel, onAction, onHide }: P
       className={`mx-4 flex-row flex-wrap items-center justify-end self-stretch rounded-card ${className}`}
       style={[shadows.floating, { pointerEvents: actionLabel ? 'auto' : 'none' }]}
     >
-      <View className="shrink grow basis-40 flex-row items-center gap-2.5 p-3.5">
+      <View className="shrink grow basis-44 flex-row items-center gap-2.5 p-3.5">
         <Icon name={icon} size={20} tone={tone} />
         <Text variant="label" weight="medium" tone={tone}>
           {message}

@@ -7,7 +7,7 @@ export const archive: typeof english = {
 
   dateTitle: 'Nach Datum filtern',
   dateFilter: 'Datumsfilter: {{label}}',
-  anyDate: 'Jedes Datum',
+  anyDate: 'Jederzeit',
   presets: {
     last30Days: 'Letzte 30 Tage',
     last90Days: 'Letzte 90 Tage',

@@ -16,7 +16,7 @@ export const outbox: typeof english = {
 
   statuses: { queued: 'Wartet', uploading: 'Wird gesendet', failed: 'Fehlgeschlagen' },
   uploadingPercent: 'Wird gesendet · {{percent}} %',
-  waitingForNetwork: 'Der Brief geht ab, sobald Sie online sind.',
+  waitingForNetwork: 'Der Brief wird gesendet, sobald Sie online sind.',
   relinked: 'Die Organisation ist wieder verknüpft. Sie können den Brief jetzt senden.',
   retryScheduled: '{{reason}} Siegelpost versucht es gleich noch einmal.',
   failures: {

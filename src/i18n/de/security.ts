@@ -4,7 +4,7 @@ export const security: typeof english = {
   title: 'PIN und App-Sperre',
   signInSection: 'Anmeldung',
   unlockSection: 'Entsperren',
-  face: 'Gesichtserkennung',
+  face: 'Gesichts\u00aderkennung',
   fingerprint: 'Fingerabdruck',
   biometrics: 'Gesicht oder Fingerabdruck',
   biometricsHint: 'Gilt für alle, die auf diesem Gerät hinterlegt sind.',

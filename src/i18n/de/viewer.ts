@@ -19,7 +19,8 @@ export const viewer: typeof english = {
   openFailedTitle: 'Die Datei ließ sich nicht öffnen',
   openFailedText: 'Prüfen Sie, ob auf Ihrem Gerät Speicher frei ist, und versuchen Sie es erneut.',
   unreadableTitle: 'Diese Datei lässt sich nicht anzeigen',
-  unreadableText: 'Sie ist unvollständig oder beschädigt. Vielleicht öffnet sie eine andere App.',
+  unreadableText:
+    'Sie ist unvollständig oder beschädigt. Vielleicht kann eine andere App sie öffnen.',
   shareFile: 'Datei teilen',
 
   protectedTitle: 'Dieses PDF hat ein Passwort',

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '@/components/Button'
-import { IconButton, type IconAction } from '@/components/IconButton'
+import { FooterActions } from '@/components/FooterActions'
+import type { IconAction } from '@/components/IconButton'
 import type { Connection, Message } from '@/sdk/generated/client'
 
 type Props = {
@@ -19,6 +18,11 @@ type Props = {
 export function MessageFooter({ message, connection, onMove, onShare }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const moveAction: IconAction = {
+    icon: 'folder-move-outline',
+    label: t('archive.moveToFolder'),
+    onPress: onMove,
+  }
   const shareAction: IconAction = {
     icon: 'export-variant',
     label: t('common.share'),
@@ -42,19 +46,9 @@ export function MessageFooter({ message, connection, onMove, onShare }: Props): 
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-2.5">
-      <View className="max-w-full grow">
-        <Button {...getMainAction()} />
-      </View>
-      <View className="flex-row gap-2.5">
-        <IconButton
-          variant="outlined"
-          icon="folder-move-outline"
-          label={t('archive.moveToFolder')}
-          onPress={onMove}
-        />
-        {connection && <IconButton variant="outlined" {...shareAction} />}
-      </View>
-    </View>
+    <FooterActions
+      mainAction={getMainAction()}
+      iconActions={connection ? [moveAction, shareAction] : [moveAction]}
+    />
   )
 }

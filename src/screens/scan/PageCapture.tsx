@@ -9,6 +9,7 @@ import { Text } from '@/components/Text'
 import { MAX_SCAN_PAGE_COUNT, REMAINING_PAGE_WARNING_COUNT } from '@/config/scanPolicy'
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/config/typography'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { Capture, ScanPage } from '@/services/scan/scanSession'
 
 import { PanelCaption } from './PanelCaption'
@@ -38,6 +39,8 @@ export function PageCapture({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { cameraProps, buttonProps } = useShutter(onCapture)
+  // The progress dialog replaces the button's own spinner, for which there is no room.
+  const { runAction: finishScan } = useAsyncAction(onDone)
   const hasPages = pages.length > 0
   const remainingCount = MAX_SCAN_PAGE_COUNT - pages.length
   const isFull = remainingCount <= 0
@@ -92,7 +95,8 @@ export function PageCapture({
               variant="onDark"
               label={t('common.done')}
               isDisabled={buttonProps.isBusy}
-              onPress={onDone}
+              maxFontScale={MAX_CONSTRAINED_FONT_SCALE}
+              onPress={finishScan}
             />
           )}
         </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { DiscardDialog } from '@/components/drafts/DiscardDialog'
-import { IconButton } from '@/components/IconButton'
+import { FooterActions } from '@/components/FooterActions'
 import { editOutboxItem, removeOutboxItem, retryOutboxItem } from '@/services/outbox/outboxActions'
 import { requestSync } from '@/services/sync/syncScheduler'
 import type { OutboxItem } from '@/store/outboxStore'
@@ -21,7 +21,6 @@ type Props = {
 export function OutboxActions({ item, layout, onEdit, onDiscard }: Props): ReactNode {
   const { t } = useTranslation()
   const [isDialogVisible, setIsDialogVisible] = useState(false)
-  const canRetry = item.status !== 'uploading'
 
   const retryAction = {
     label: t('common.retry'),
@@ -47,26 +46,28 @@ export function OutboxActions({ item, layout, onEdit, onDiscard }: Props): React
     onDiscard?.()
   }
 
+  function renderFooter(): ReactNode {
+    const editIconAction = { ...editAction, icon: 'pencil-outline' } as const
+    const discardIconAction = { ...discardAction, icon: 'delete-outline' } as const
+    return item.status === 'uploading' ? (
+      <FooterActions mainAction={editIconAction} iconActions={[discardIconAction]} />
+    ) : (
+      <FooterActions mainAction={retryAction} iconActions={[editIconAction, discardIconAction]} />
+    )
+  }
+
   return (
     <>
       {layout === 'row' ? (
         <View className="flex-row flex-wrap">
-          {canRetry && <Button size="compact" variant="outlined" {...retryAction} />}
-          <Button size="compact" variant={canRetry ? 'text' : 'outlined'} {...editAction} />
-          <Button size="compact" variant="text" {...discardAction} />
+          <Button size="compact" variant="outlined" {...retryAction} />
+          <View className="max-w-full flex-row flex-wrap">
+            <Button size="compact" variant="text" {...editAction} />
+            <Button size="compact" variant="text" {...discardAction} />
+          </View>
         </View>
       ) : (
-        <View className="flex-row flex-wrap items-center justify-center gap-2.5">
-          <View className="max-w-full grow">
-            {canRetry ? (
-              <Button icon="refresh" {...retryAction} />
-            ) : (
-              <Button icon="pencil-outline" {...editAction} />
-            )}
-          </View>
-          {canRetry && <IconButton variant="outlined" icon="pencil-outline" {...editAction} />}
-          <IconButton variant="outlined" icon="delete-outline" {...discardAction} />
-        </View>
+        renderFooter()
       )}
       <DiscardDialog
         isVisible={isDialogVisible}
