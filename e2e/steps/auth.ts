@@ -29,7 +29,7 @@ export async function openSignIn(context: SceneContext) {
 }
 
 /** Pastes the newest code for `email`, in two groups of three digits. */
-export async function enterMailedCode({ page, backend, t }: SceneContext, email: string) {
+async function enterMailedCode({ page, backend, t }: SceneContext, email: string) {
   const code = await backend.getMailedCode(email.trim().toLowerCase())
   await page.getByLabel(t('auth.codeLabel')).fill(`${code.slice(0, 3)} ${code.slice(3)}`)
 }

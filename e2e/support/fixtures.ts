@@ -35,6 +35,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
   baseURL: process.env.PREVIEW_URL,
   locale: ({ language }, provide) => provide(LOCALES[language]),
   // With its own client address, a test shares no rate limit with the others.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
   extraHTTPHeaders: ({}, provide) =>
     provide({ 'X-Forwarded-For': `10.${randomBytes(3).join('.')}` }),
 

@@ -1,4 +1,4 @@
-export const BYTES_PER_MB = 1024 * 1024
+const BYTES_PER_MB = 1024 * 1024
 
 export const ALLOWED_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const
 export const MAX_FILE_SIZE_BYTES = 20 * BYTES_PER_MB

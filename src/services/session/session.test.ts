@@ -27,7 +27,6 @@ import {
   type TestApp,
 } from '../../../dev/testing/session'
 import { enqueueMutations } from '../mutations/enqueueMutations'
-import { requestSync } from '../sync/syncScheduler'
 import { eraseSession, signOut } from './session'
 
 const getStatus = () => useSessionStore.getState().status
