@@ -14,11 +14,18 @@ export type Caller = MemberCaller | OrganizationCaller
 
 export type Transaction = NodePgDatabase
 type Work<Result> = (transaction: Transaction) => Promise<Result>
+type PreparedQuery<Result> = { execute: (values: Record<string, unknown>) => Promise<Result> }
 
 /** Never start one transaction inside another: under load the pool would deadlock. */
 export type Database = {
   /** Runs a transaction that row-level security limits to the caller's rows. */
   runAs: <Result>(caller: Caller, work: Work<Result>) => Promise<Result>
+  /** Like `runAs` for one read-only query from `prepareQuery`, in a single round trip. */
+  queryAs: <Result>(
+    caller: Caller,
+    getQuery: (transaction: Transaction) => PreparedQuery<Result>,
+    values: Record<string, unknown>,
+  ) => Promise<Result>
   /** Runs a transaction that bypasses row-level security: for sign-in, jobs and the CLI. */
   runAsSystem: <Result>(work: Work<Result>) => Promise<Result>
   /** Like `runAsSystem` for a single statement, which needs no transaction block. */
@@ -79,6 +86,21 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
 
   return {
     runAs: (caller, work) => runTransaction(getBeginStatement(caller), work),
+    queryAs: (caller, getQuery, values) =>
+      runOnClient(async (client) => {
+        const query = getQuery(getTransaction(client))
+        const socket = client.connection.stream
+        // Corking sends the three statements in one packet.
+        socket.cork()
+        const statements = Promise.all([
+          client.query(getBeginStatement(caller)),
+          query.execute(values),
+          client.query('rollback'),
+        ])
+        socket.uncork()
+        const [, result] = await statements
+        return result
+      }),
     runAsSystem: (work) => runTransaction('begin', work),
     queryAsSystem: (work) => runOnClient((client) => work(getTransaction(client))),
     close: () => pool.end(),

@@ -50,6 +50,7 @@ type Declaration<Caller, Params, Query, Headers, Body, Result> = Contract<
   Body,
   Result
 > & {
+  /** A returned Buffer is the JSON of `response`, already serialized. */
   handle: (input: {
     dependencies: HttpDependencies
     caller: Caller
@@ -59,7 +60,7 @@ type Declaration<Caller, Params, Query, Headers, Body, Result> = Contract<
     body: Body
     request: Request
     response: Response
-  }) => Promise<NoInfer<Result>> | NoInfer<Result>
+  }) => Promise<NoInfer<Result> | Buffer> | NoInfer<Result>
 }
 
 export type Route = Contract & {
@@ -103,7 +104,8 @@ function createRouteDefiner<Caller>(
         request,
         response,
       })
-      if (contract.response) response.json(result)
+      if (Buffer.isBuffer(result)) response.type('json').send(result)
+      else if (contract.response) response.json(result)
       else if (!contract.responseMediaTypes) response.status(204).end()
     },
   })

@@ -4,8 +4,8 @@ import type { MemberCaller } from '../../db/database.ts'
 import { messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { createFileReader, type FileReader } from '../evidence/messageEntries.ts'
-import { toMemberMessage } from '../messages/rows.ts'
-import type { MessageWithReceipts } from '../messages/schemas.ts'
+import type { Message, MessageWithReceipts } from '../messages/schemas.ts'
+import { memberMessageColumns, parseMessage } from '../messages/serialization.ts'
 import { selectReceipts } from '../receipts/service.ts'
 
 const DELIVERY_ORDER = [asc(messages.deliveredAt), asc(messages.id)]
@@ -39,13 +39,13 @@ export async function loadMessageBatch(
   const batch: MessageWithReceipts[] = []
   await database.runAs(caller, async (transaction) => {
     const rows = await transaction
-      .select()
+      .select(memberMessageColumns)
       .from(messages)
       .where(inArray(messages.id, messageIds))
       .orderBy(...DELIVERY_ORDER)
     for (const row of rows) {
       const receipts = await selectReceipts(transaction, keys, row.id)
-      batch.push({ ...toMemberMessage(keys, row), receipts })
+      batch.push({ ...parseMessage<Message>(keys, row), receipts })
     }
   })
   return { messages: batch, readFile: await createFileReader(dependencies, caller, batch) }

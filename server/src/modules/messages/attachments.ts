@@ -21,6 +21,8 @@ export async function resolveAttachments(
   sender: Caller,
   references: AttachmentReferences,
 ): Promise<Attachment[]> {
+  // Under row-level security, an empty id list would scan the whole table.
+  if (references.length === 0) return []
   const fileIds = references.map((reference) => reference.fileId)
   const isUploadedBySender =
     sender.role === 'member'

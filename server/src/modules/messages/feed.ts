@@ -5,12 +5,16 @@ import { prepareQuery } from '../../db/prepareQuery.ts'
 import { messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { createPage, parseCursor } from '../../http/pagination.ts'
-import { toMemberMessage } from './rows.ts'
 import type { FeedPage, FeedQuery } from './schemas.ts'
+import { memberMessageColumns, serializeMessagePage } from './serialization.ts'
 
 export const changedMessagesQuery = prepareQuery((transaction) =>
   transaction
-    .select()
+    .select({
+      ...memberMessageColumns,
+      changeSequence: messages.changeSequence,
+      deletedByMember: messages.deletedByMember,
+    })
     .from(messages)
     .where(
       and(
@@ -28,23 +32,16 @@ export async function listChanges(
   { database, keys }: Dependencies,
   caller: MemberCaller,
   { since, limit }: FeedQuery,
-): Promise<FeedPage> {
+): Promise<Buffer> {
   const start = parseCursor('since', since)
-  const fetchedRows = await database.runAs(caller, (transaction) =>
-    changedMessagesQuery(transaction).execute({
-      ...start,
-      profileId: caller.profileId,
-      limit: limit + 1,
-    }),
-  )
+  const values = { ...start, profileId: caller.profileId, limit: limit + 1 }
+  const fetchedRows = await database.queryAs(caller, changedMessagesQuery, values)
   const { rows, cursor, hasMore } = createPage(fetchedRows, { start, limit }, (row) => ({
     position: row.changeSequence,
     id: row.id,
   }))
-  return {
-    messages: rows.filter((row) => !row.deletedByMember).map((row) => toMemberMessage(keys, row)),
-    deletedMessageIds: rows.filter((row) => row.deletedByMember).map((row) => row.id),
-    cursor,
-    hasMore,
-  }
+  const deletedMessageIds = rows.filter((row) => row.deletedByMember).map((row) => row.id)
+  const visibleRows = rows.filter((row) => !row.deletedByMember)
+  const page: Omit<FeedPage, 'messages'> = { deletedMessageIds, cursor, hasMore }
+  return serializeMessagePage(keys, visibleRows, page)
 }

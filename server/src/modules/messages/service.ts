@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { Keys } from '../../crypto/keys.ts'
 import type { MemberCaller, Transaction } from '../../db/database.ts'
+import { prepareQuery } from '../../db/prepareQuery.ts'
 import { folders, messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { ApiError } from '../../http/apiError.ts'
@@ -10,18 +11,26 @@ import { appendOrganizationEvent } from '../organizationEvents/appendEvent.ts'
 import { selectReceipts } from '../receipts/service.ts'
 import { deliverMessage } from './delivery.ts'
 import { recordRead } from './reading.ts'
-import { toMemberMessage } from './rows.ts'
-import type { MessageUpdate, MessageWithReceipts, NewMessage } from './schemas.ts'
+import type { Message, MessageUpdate, MessageWithReceipts, NewMessage } from './schemas.ts'
+import { memberMessageColumns, parseMessage } from './serialization.ts'
+
+const messageQuery = prepareQuery((transaction) =>
+  transaction
+    .select(memberMessageColumns)
+    .from(messages)
+    .where(eq(messages.id, sql.placeholder('messageId')))
+    .prepare('member_message'),
+)
 
 async function selectMessage(
   transaction: Transaction,
   keys: Keys,
   messageId: string,
 ): Promise<MessageWithReceipts> {
-  const [row] = await transaction.select().from(messages).where(eq(messages.id, messageId))
+  const [row] = await messageQuery(transaction).execute({ messageId })
   if (!row) throw new ApiError('not_found')
   return {
-    ...toMemberMessage(keys, row),
+    ...parseMessage<Message>(keys, row),
     receipts: await selectReceipts(transaction, keys, messageId),
   }
 }

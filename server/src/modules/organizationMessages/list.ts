@@ -4,9 +4,12 @@ import type { OrganizationCaller, Transaction } from '../../db/database.ts'
 import { connections, messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { createPage, isAfterTimeCursor, parseCursor, toTimeCursor } from '../../http/pagination.ts'
-import { sharedMessageColumns, type MessageWithConnection } from '../messages/rows.ts'
-import type { MessagePage, MessageQuery } from './schemas.ts'
-import { toOrganizationMessage } from './service.ts'
+import {
+  organizationMessageColumns,
+  serializeMessagePage,
+  type MessageJsonRow,
+} from '../messages/serialization.ts'
+import type { MessageQuery } from './schemas.ts'
 
 const STATUS_CONDITIONS = { delivered: isNull(messages.readAt), read: isNotNull(messages.readAt) }
 
@@ -34,7 +37,7 @@ function selectOldestMessages(
   transaction: Transaction,
   condition: SQL | undefined,
   rowCount: number,
-): Promise<MessageWithConnection[]> {
+): Promise<(MessageJsonRow & { deliveredAt: Date })[]> {
   const order = [asc(messages.deliveredAt), asc(messages.id)]
   const messageIds = transaction
     .select({ id: messages.id })
@@ -43,7 +46,7 @@ function selectOldestMessages(
     .orderBy(...order)
     .limit(rowCount)
   return transaction
-    .select({ message: sharedMessageColumns, connection: connections })
+    .select({ ...organizationMessageColumns, deliveredAt: messages.deliveredAt })
     .from(messages)
     .innerJoin(connections, eq(connections.id, messages.connectionId))
     .where(inArray(messages.id, messageIds))
@@ -54,7 +57,7 @@ export async function listOrganizationMessages(
   { database, keys }: Dependencies,
   caller: OrganizationCaller,
   { direction, status, memberReference, cursor, limit }: MessageQuery,
-): Promise<MessagePage> {
+): Promise<Buffer> {
   const start = parseCursor('cursor', cursor)
   const fetchedRows = await database.runAs(caller, async (transaction) => {
     const condition = and(
@@ -68,8 +71,8 @@ export async function listOrganizationMessages(
     )
     return selectOldestMessages(transaction, condition, limit + 1)
   })
-  const { rows, ...page } = createPage(fetchedRows, { start, limit }, ({ message }) =>
+  const { rows, ...page } = createPage(fetchedRows, { start, limit }, (message) =>
     toTimeCursor(message.deliveredAt, message.id),
   )
-  return { messages: rows.map((row) => toOrganizationMessage(keys, row)), ...page }
+  return serializeMessagePage(keys, rows, page)
 }

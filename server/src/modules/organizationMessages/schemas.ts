@@ -100,4 +100,3 @@ export type OrganizationMessageWithReceipts = z.infer<typeof OrganizationMessage
 export type NewOrganizationMessage = z.infer<typeof NewOrganizationMessageSchema>
 export type BatchResult = z.infer<typeof BatchResultSchema>
 export type MessageQuery = z.infer<typeof MessageQuerySchema>
-export type MessagePage = z.infer<typeof MessagePageSchema>

@@ -1,15 +1,15 @@
+import { eq, sql } from 'drizzle-orm'
+
 import type { Keys } from '../../crypto/keys.ts'
 import type { OrganizationCaller, Transaction } from '../../db/database.ts'
+import { prepareQuery } from '../../db/prepareQuery.ts'
+import { connections, messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { ApiError } from '../../http/apiError.ts'
 import { findConnectionByReference } from '../connections/queries.ts'
 import { deliverMessage } from '../messages/delivery.ts'
 import { recordRead } from '../messages/reading.ts'
-import {
-  findMessageWithConnection,
-  toSharedMessage,
-  type MessageWithConnection,
-} from '../messages/rows.ts'
+import { organizationMessageColumns, parseMessage } from '../messages/serialization.ts'
 import { announceDelivery } from '../notices/announceDelivery.ts'
 import { selectReceipts } from '../receipts/service.ts'
 import { assertRecipientLimit } from './recipientLimit.ts'
@@ -19,23 +19,24 @@ import type {
   OrganizationMessageWithReceipts,
 } from './schemas.ts'
 
-export function toOrganizationMessage(
-  keys: Keys,
-  { message, connection }: MessageWithConnection,
-): OrganizationMessage {
-  const { memberReference, displayName } = connection
-  return { ...toSharedMessage(keys, message), memberReference, displayName }
-}
+const messageQuery = prepareQuery((transaction) =>
+  transaction
+    .select(organizationMessageColumns)
+    .from(messages)
+    .innerJoin(connections, eq(connections.id, messages.connectionId))
+    .where(eq(messages.id, sql.placeholder('messageId')))
+    .prepare('organization_message'),
+)
 
 async function selectMessage(
   transaction: Transaction,
   keys: Keys,
   messageId: string,
 ): Promise<OrganizationMessageWithReceipts> {
-  const row = await findMessageWithConnection(transaction, messageId)
+  const [row] = await messageQuery(transaction).execute({ messageId })
   if (!row) throw new ApiError('not_found')
   return {
-    ...toOrganizationMessage(keys, row),
+    ...parseMessage<OrganizationMessage>(keys, row),
     receipts: await selectReceipts(transaction, keys, messageId),
   }
 }
