@@ -1,3 +1,5 @@
+import { sql, type Placeholder } from 'drizzle-orm'
+
 import type { Transaction } from './database.ts'
 
 /**
@@ -13,4 +15,12 @@ export function prepareQuery<Query>(
     queries.set(transaction, query)
     return query
   }
+}
+
+/** Returns the values of a prepared insert: one placeholder per column, under the column's name. */
+export function createPlaceholders<Name extends string>(
+  names: Name[],
+): Record<NoInfer<Name>, Placeholder> {
+  const entries = names.map((name) => [name, sql.placeholder(name)])
+  return Object.fromEntries(entries) as Record<Name, Placeholder>
 }

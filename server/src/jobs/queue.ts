@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 
 import type { Transaction } from '../db/database.ts'
+import { prepareQuery } from '../db/prepareQuery.ts'
 import type { Dependencies } from '../dependencies.ts'
 
 /** A payload holds ids only, because the queue's table is not encrypted. */
@@ -20,6 +21,14 @@ type EnqueueOptions = {
   queueName?: string
 }
 
+const enqueueJobQuery = prepareQuery((transaction) => {
+  const names = ['name', 'payload', 'runAt', 'jobKey', 'queueName']
+  return transaction
+    .select({})
+    .from(sql`enqueue_job${names.map((name) => sql.placeholder(name))}`)
+    .prepare('enqueue_job')
+})
+
 /** The job becomes visible when `transaction` commits, and never if it rolls back. */
 export async function enqueueJob<Payload>(
   transaction: Transaction,
@@ -27,7 +36,6 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   { runAt, jobKey, queueName }: EnqueueOptions = {},
 ): Promise<void> {
-  await transaction.execute(
-    sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, ${runAt ?? null}, ${jobKey ?? null}, ${queueName ?? null})`,
-  )
+  const values = { name: job.name, payload: JSON.stringify(payload), runAt, jobKey, queueName }
+  await enqueueJobQuery(transaction).execute(values)
 }

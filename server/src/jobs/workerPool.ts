@@ -22,31 +22,43 @@ import { createTaskList } from './taskList.ts'
 const CONNECTION_COUNT = 3
 const RESTART_DELAY_MS = SECOND_MS
 const STOP_TIMEOUT_MS = 15 * SECOND_MS
+/** Each enqueued job wakes every pool, also one that is due in days, so an empty fetch pauses it. */
+const LOCAL_QUEUE = { size: 1, refetchDelay: { durationMs: 100, maxAbortThreshold: Infinity } }
 
 export type WorkerPool = { close: () => Promise<void> }
 
 /** Drops the library's messages and metadata, which quote payloads and error messages. */
-function createWorkerLogger(logger: Logger): WorkerLogger {
+function createWorkerLogger(logger: Logger, onError: () => void): WorkerLogger {
   return new WorkerLogger(() => (_level, _message, metadata) => {
     const error = metadata?.error ?? metadata?.fatalError
     // The task list logs a job's own failure, with the original error.
-    if (error && !metadata?.failure) logger.warn({ error: describeError(error) }, 'job queue error')
+    if (!error || metadata?.failure) return
+    logger.warn({ error: describeError(error) }, 'job queue error')
+    onError()
   })
 }
 
 /** Runs until `closed` resolves or a queue query fails, and returns the id that owns its locks. */
-async function runUntilStopped(options: RunnerOptions, closed: Promise<unknown>): Promise<string> {
+async function runUntilStopped(
+  options: RunnerOptions,
+  logger: Logger,
+  closed: Promise<unknown>,
+): Promise<string> {
   const events: WorkerEvents = new EventEmitter()
   const lockOwnerId = new Promise<string>((resolve) => {
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id))
   })
-  const failed = new Promise((resolve) => {
-    events.once('pool:fatalError', resolve)
-    // The library caches a failure of its first fetch, so that runner would never run a job.
-    events.once('worker:getJob:error', resolve)
-  })
+  const failure = new AbortController()
+  const failed = once(failure.signal, 'abort')
+  const reportFailure = (): void => failure.abort()
+  events.once('pool:fatalError', reportFailure)
   registerQueueNudges(events)
-  const runner = await run({ ...options, events })
+  // The library only logs a failed fetch, yet caches a failure of the first and never recovers.
+  const runner = await run({
+    ...options,
+    events,
+    logger: createWorkerLogger(logger, reportFailure),
+  })
   await Promise.race([closed, failed.then(() => setTimeout(RESTART_DELAY_MS))])
   // After a fatal error, `stop` rejects as already stopped or never settles.
   const stopped = runner.stop().catch(() => {})
@@ -68,7 +80,7 @@ async function superviseRunner(
         const unlockJobs = sql`select graphile_worker.force_unlock_workers(array[${lockOwnerId}])`
         await database.queryAsSystem((transaction) => transaction.execute(unlockJobs))
       }
-      lockOwnerId = await runUntilStopped(options, closed)
+      lockOwnerId = await runUntilStopped(options, logger, closed)
     } catch (error) {
       logger.warn({ error: describeError(error) }, 'job runner failed to start')
       await setTimeout(RESTART_DELAY_MS)
@@ -94,10 +106,9 @@ export function startWorkerPool(
     concurrency,
     taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(cronItems),
-    logger: createWorkerLogger(logger),
     noHandleSignals: true,
     // Without batching, a result that cannot be recorded is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0, localQueue: LOCAL_QUEUE } },
   }
 
   const controller = new AbortController()

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { sql } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
 
+import { prepareQuery } from '../../src/db/prepareQuery.ts'
+import { profiles } from '../../src/db/schema/index.ts'
 import { insertAttachments } from '../../src/modules/messages/attachments.ts'
 import { queryAs, queryAsSystem } from '../database.ts'
 import { dependencies, serverUrl } from '../server.ts'
@@ -161,4 +163,15 @@ test("the member role cannot file a message in another member's folder", async (
   await expect(queryAs(own.member, statement)).rejects.toMatchObject({
     cause: { constraint: 'messages_folder' },
   })
+})
+
+test("limits a pipelined query without a WHERE clause to the member's rows", async () => {
+  const { profileId } = own.member
+  const profilesQuery = prepareQuery((transaction) =>
+    transaction.select({ id: profiles.id }).from(profiles).prepare('all_profiles'),
+  )
+
+  const rows = await dependencies.database.queryAs({ role: 'member', profileId }, profilesQuery, {})
+
+  expect(rows).toEqual([{ id: profileId }])
 })

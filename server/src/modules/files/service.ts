@@ -4,6 +4,7 @@ import { and, eq, notExists, sql, sum } from 'drizzle-orm'
 
 import { createFileDecryptor, createFileEncryptor } from '../../crypto/fileEncryption.ts'
 import type { Caller, Transaction } from '../../db/database.ts'
+import { createPlaceholders, prepareQuery } from '../../db/prepareQuery.ts'
 import { getOnlyRow } from '../../db/rows.ts'
 import { attachments, files } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
@@ -13,6 +14,25 @@ import type { MimeType, UploadedFile } from './schemas.ts'
 import { createUploadInspector } from './uploadInspector.ts'
 
 export type FileContent = { mimeType: MimeType; sizeBytes: number; chunks: AsyncIterable<Buffer> }
+
+const insertFileQuery = prepareQuery((transaction) =>
+  transaction
+    .insert(files)
+    .values(
+      createPlaceholders([
+        'id',
+        'profileId',
+        'organizationId',
+        'storagePath',
+        'mimeType',
+        'sizeBytes',
+        'sha256',
+        'wrappedKey',
+        'createdAt',
+      ]),
+    )
+    .prepare('insert_file'),
+)
 
 async function assertUploadQuota(
   transaction: Transaction,
@@ -49,17 +69,16 @@ export async function uploadFile(
   const file = { id, storagePath, ...inspector.getResult() }
   const uploader =
     caller.role === 'member'
-      ? { profileId: caller.profileId }
-      : { organizationId: caller.organizationId }
+      ? { profileId: caller.profileId, organizationId: null }
+      : { profileId: null, organizationId: caller.organizationId }
   try {
     await database.runAs(caller, async (transaction) => {
       if (caller.role === 'member') {
         await assertUploadQuota(transaction, caller.profileId, file.sizeBytes)
       }
       const wrappedKey = encryptor.getWrappedKey()
-      await transaction
-        .insert(files)
-        .values({ ...file, ...uploader, sha256, wrappedKey, createdAt: getCurrentTime() })
+      const row = { ...file, ...uploader, sha256, wrappedKey, createdAt: getCurrentTime() }
+      await insertFileQuery(transaction).execute(row)
     })
   } catch (error) {
     await fileStorage.deleteFile(storagePath)

@@ -1,8 +1,18 @@
 import { sql } from 'drizzle-orm'
 
 import type { Transaction } from '../../db/database.ts'
+import { prepareQuery } from '../../db/prepareQuery.ts'
 import { getOnlyRow } from '../../db/rows.ts'
-import { publishStreamEvent } from '../push/streamEvents.ts'
+import { STREAM_CHANNEL, type StreamEvent } from '../push/streamEvents.ts'
+
+const advanceSequenceQuery = prepareQuery((transaction) =>
+  transaction
+    .select({
+      changeSequence: sql`advance_change_sequence(${sql.placeholder('profileId')})`.mapWith(Number),
+    })
+    .from(sql`pg_notify(${STREAM_CHANNEL}, ${sql.placeholder('eventJson')})`)
+    .prepare('advance_change_sequence'),
+)
 
 /**
  * Starts a write to a profile's mailbox and returns the change sequence for the messages it writes.
@@ -10,9 +20,7 @@ import { publishStreamEvent } from '../push/streamEvents.ts'
  * nothing. Take this lock first, then check the connection and read the clock.
  */
 export async function lockMailbox(transaction: Transaction, profileId: string): Promise<number> {
-  const { rows } = await transaction.execute<{ sequence: string }>(
-    sql`select advance_change_sequence(${profileId}) as sequence`,
-  )
-  await publishStreamEvent(transaction, { type: 'sync', profileId })
-  return Number(getOnlyRow(rows).sequence)
+  const eventJson = JSON.stringify({ type: 'sync', profileId } satisfies StreamEvent)
+  const rows = await advanceSequenceQuery(transaction).execute({ profileId, eventJson })
+  return getOnlyRow(rows).changeSequence
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
-import { and, eq, inArray } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
 import type { Caller, Transaction } from '../../db/database.ts'
+import { createPlaceholders, prepareQuery } from '../../db/prepareQuery.ts'
 import { attachments, files } from '../../db/schema/index.ts'
 import { ApiError } from '../../http/apiError.ts'
 import { describeError } from '../../logger.ts'
@@ -10,6 +11,21 @@ import { MAX_MESSAGE_SIZE_BYTES } from '../files/limits.ts'
 import type { Attachment, AttachmentReferences } from './schemas.ts'
 
 const FOREIGN_KEY_VIOLATION = '23503'
+
+const filesQuery = prepareQuery((transaction) =>
+  transaction
+    .select()
+    .from(files)
+    .where(sql`${files.id} = any(${sql.placeholder('fileIds')})`)
+    .prepare('files_by_id'),
+)
+
+const insertAttachmentQuery = prepareQuery((transaction) =>
+  transaction
+    .insert(attachments)
+    .values(createPlaceholders(['id', 'profileId', 'organizationId', 'messageId', 'fileId']))
+    .prepare('insert_attachment'),
+)
 
 export function sumSizeBytes(attachedFiles: Attachment[]): number {
   return attachedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0)
@@ -21,17 +37,14 @@ export async function resolveAttachments(
   sender: Caller,
   references: AttachmentReferences,
 ): Promise<Attachment[]> {
-  // Under row-level security, an empty id list would scan the whole table.
   if (references.length === 0) return []
   const fileIds = references.map((reference) => reference.fileId)
-  const isUploadedBySender =
+  const visibleFiles = await filesQuery(transaction).execute({ fileIds })
+  const uploadedFiles = visibleFiles.filter((file) =>
     sender.role === 'member'
-      ? eq(files.profileId, sender.profileId)
-      : eq(files.organizationId, sender.organizationId)
-  const uploadedFiles = await transaction
-    .select()
-    .from(files)
-    .where(and(inArray(files.id, fileIds), isUploadedBySender))
+      ? file.profileId === sender.profileId
+      : file.organizationId === sender.organizationId,
+  )
 
   const resolved = references.map(({ fileId, fileName }) => {
     const file = uploadedFiles.find(({ id }) => id === fileId)
@@ -52,9 +65,8 @@ export async function insertAttachments(
   transaction: Transaction,
   rows: (typeof attachments.$inferInsert)[],
 ): Promise<void> {
-  if (rows.length === 0) return
   try {
-    await transaction.insert(attachments).values(rows)
+    for (const row of rows) await insertAttachmentQuery(transaction).execute(row)
   } catch (error) {
     // The cleanup job can delete an old unattached file after `resolveAttachments` has found it.
     const isFileDeleted = describeError(error).cause?.code === FOREIGN_KEY_VIOLATION

@@ -1,6 +1,5 @@
 import type { Keys } from '../../crypto/keys.ts'
 import type { Caller, Transaction } from '../../db/database.ts'
-import { messages } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { ApiError } from '../../http/apiError.ts'
 import { selectConnection, type ConnectionRow } from '../connections/queries.ts'
@@ -14,7 +13,7 @@ import {
   isSameContent,
   type MessageContent,
 } from './content.ts'
-import { findMessageWithConnection } from './rows.ts'
+import { findMessageWithConnection, insertMessageQuery } from './queries.ts'
 import type { NewMessage, SharedMessage } from './schemas.ts'
 
 export type Delivery = Pick<SharedMessage, 'id' | 'direction' | 'inReplyToId' | 'replyDueOn'> & {
@@ -70,17 +69,14 @@ async function storeDelivery(
 ): Promise<void> {
   const { profileId, organizationId, organizationName, memberReference, displayName } = connection
   const encryptedContent = encryptContent(keys, message.id, content)
-  const { rowCount } = await transaction
-    .insert(messages)
-    .values({
-      ...message,
-      profileId,
-      organizationId,
-      connectionId: connection.id,
-      encryptedContent,
-      sizeBytes: sumSizeBytes(content.attachments),
-    })
-    .onConflictDoNothing()
+  const { rowCount } = await insertMessageQuery(transaction).execute({
+    ...message,
+    profileId,
+    organizationId,
+    connectionId: connection.id,
+    encryptedContent,
+    sizeBytes: sumSizeBytes(content.attachments),
+  })
   // The id belongs to a message that row-level security hides from the sender.
   if (rowCount === 0) throw new ApiError('message_id_conflict')
 

@@ -11,6 +11,7 @@ import {
 } from '../../../test/factories.ts'
 import { dependencies } from '../../../test/server.ts'
 import { changedMessagesQuery } from './feed.ts'
+import { FeedPageSchema } from './schemas.ts'
 
 async function getPage(member: Member, query = {}) {
   const response = await member.client.get('/messages').query(query).expect(200)
@@ -20,6 +21,16 @@ async function getPage(member: Member, query = {}) {
 function listIds(messages: { id: string }[]) {
   return messages.map(({ id }) => id)
 }
+
+test('serializes exactly the fields of the response schema', async () => {
+  const parties = await createConnection()
+  await createInboundMessage(parties, { subject: '"}, Größe 📬', replyDueOn: '2099-03-01' })
+  await createOutboundMessage(parties)
+
+  const page = await getPage(parties.member)
+
+  expect(FeedPageSchema.parse(page)).toEqual(page)
+})
 
 test('lists both directions with the body and without receipts', async () => {
   const parties = await createConnection()

@@ -8,7 +8,7 @@ import { ApiError, createValidationError } from '../../http/apiError.ts'
 import { lockMailbox } from '../mailbox/lockMailbox.ts'
 import { appendOrganizationEvent } from '../organizationEvents/appendEvent.ts'
 import { decodeReceiptClaims, issueReceipt, selectReceipts } from '../receipts/service.ts'
-import { findMessageWithConnection } from './rows.ts'
+import { findMessageWithConnection } from './queries.ts'
 
 /** Records that the recipient opened a message. Only the first call issues a receipt. */
 export async function recordRead(

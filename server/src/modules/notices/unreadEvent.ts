@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm'
 import { organizationEvents } from '../../db/schema/index.ts'
 import type { Job } from '../../jobs/queue.ts'
 import { lockMailbox } from '../mailbox/lockMailbox.ts'
-import { findMessageWithConnection } from '../messages/rows.ts'
+import { findMessageWithConnection } from '../messages/queries.ts'
 import { appendOrganizationEvent } from '../organizationEvents/appendEvent.ts'
 import type { MessagePayload } from './queries.ts'
 

@@ -6,7 +6,7 @@ import { CompactSign, decodeJwt } from 'jose'
 import { decryptText, encryptText } from '../../crypto/encryption.ts'
 import type { Keys } from '../../crypto/keys.ts'
 import type { Transaction } from '../../db/database.ts'
-import { prepareQuery } from '../../db/prepareQuery.ts'
+import { createPlaceholders, prepareQuery } from '../../db/prepareQuery.ts'
 import { receipts, signingKeys } from '../../db/schema/index.ts'
 import type { Dependencies } from '../../dependencies.ts'
 import { computePayloadHash } from './payloadHash.ts'
@@ -26,16 +26,18 @@ const receiptsOfMessageQuery = prepareQuery((transaction) =>
 const insertReceiptQuery = prepareQuery((transaction) =>
   transaction
     .insert(receipts)
-    .values({
-      id: sql.placeholder('id'),
-      profileId: sql.placeholder('profileId'),
-      organizationId: sql.placeholder('organizationId'),
-      messageId: sql.placeholder('messageId'),
-      kind: sql.placeholder('kind'),
-      at: sql.placeholder('at'),
-      payloadHash: sql.placeholder('payloadHash'),
-      encryptedSignature: sql.placeholder('encryptedSignature'),
-    })
+    .values(
+      createPlaceholders([
+        'id',
+        'profileId',
+        'organizationId',
+        'messageId',
+        'kind',
+        'at',
+        'payloadHash',
+        'encryptedSignature',
+      ]),
+    )
     .prepare('insert_receipt'),
 )
 

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm'
 
 import type { Transaction } from '../../db/database.ts'
-import { prepareQuery } from '../../db/prepareQuery.ts'
+import { createPlaceholders, prepareQuery } from '../../db/prepareQuery.ts'
 import { connections, messages } from '../../db/schema/index.ts'
 
 /** The organization role may select only some of the columns. */
@@ -17,6 +17,28 @@ type MessageWithConnection = {
   message: Pick<typeof messages.$inferSelect, keyof typeof messageColumns>
   connection: typeof connections.$inferSelect
 }
+
+export const insertMessageQuery = prepareQuery((transaction) =>
+  transaction
+    .insert(messages)
+    .values(
+      createPlaceholders([
+        'id',
+        'profileId',
+        'organizationId',
+        'connectionId',
+        'direction',
+        'encryptedContent',
+        'sizeBytes',
+        'inReplyToId',
+        'replyDueOn',
+        'deliveredAt',
+        'changeSequence',
+      ]),
+    )
+    .onConflictDoNothing()
+    .prepare('insert_message'),
+)
 
 const messageWithConnectionQuery = prepareQuery((transaction) =>
   transaction
