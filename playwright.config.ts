@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 import { getChromiumLaunchOptions } from './dev/chromium'
@@ -7,7 +9,7 @@ export default defineConfig({
   globalSetup: require.resolve('./e2e/support/globalSetup.ts'),
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },

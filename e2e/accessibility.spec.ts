@@ -1,23 +1,33 @@
-import AxeBuilder from '@axe-core/playwright'
-
 import { scenes } from './scenes'
+import { listSeriousFindings } from './support/axe'
 import { expect, test } from './support/fixtures'
 import { waitForStablePage } from './support/scene'
 
-async function listSeriousFindings(page) {
-  // The default mode opens a second page to merge the results of frames, and the app has none.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] })
-  const { violations } = await axe.analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`))
+/** One scene of each screen and each kind of modal. `npm run screenshots` checks all scenes. */
+const SCENE_NAMES = {
+  auth: ['welcome', 'sign-in-code', 'legal-index', 'legal-document', 'crash'],
+  onboarding: ['profile-invalid'],
+  lock: ['pin'],
+  lists: ['inbox-offline', 'archive-selection', 'archive-calendar'],
+  message: ['received'],
+  viewer: ['altered'],
+  proof: ['details'],
+  compose: ['reply', 'preview'],
+  scan: ['camera-pages', 'page-review', 'page-crop'],
+  outbox: ['sent-failed', 'item-failed'],
+  organizations: ['list', 'detail-active', 'link-entry', 'link-confirmation', 'qr-other-code'],
+  settings: ['top', 'delete-account', 'profile-invalid', 'storage-offline', 'feedback-invalid'],
+  security: ['overview', 'cancel-reset', 'change-pin-offline', 'change-email', 'devices'],
+  export: ['scope'],
 }
 
-for (const { area, name, open } of scenes) {
-  test(`${area}/${name} has no serious axe finding`, async ({ page, sceneContext }) => {
-    await open(sceneContext)
-    await waitForStablePage(page)
+for (const [area, names] of Object.entries(SCENE_NAMES)) {
+  for (const name of names) {
+    test(`${area}/${name} has no serious axe finding`, async ({ page, sceneContext }) => {
+      await scenes.find((scene) => scene.area === area && scene.name === name).open(sceneContext)
+      await waitForStablePage(page)
 
-    expect(await listSeriousFindings(page)).toEqual([])
-  })
+      expect(await listSeriousFindings(page)).toEqual([])
+    })
+  }
 }

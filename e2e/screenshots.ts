@@ -1,7 +1,8 @@
 import path from 'node:path'
 
 import { scenes } from './scenes'
-import { test } from './support/fixtures'
+import { listSeriousFindings } from './support/axe'
+import { expect, test } from './support/fixtures'
 import { applyFontScale } from './support/fontScale'
 import { waitForStablePage } from './support/scene'
 
@@ -20,5 +21,7 @@ for (const { area, name, open } of scenes) {
       path: path.join(OUTPUT_DIRECTORY, project.name, `${area}-${name}.png`),
       style: '.panel-handle { display: none }',
     })
+
+    expect(await listSeriousFindings(page)).toEqual([])
   })
 }

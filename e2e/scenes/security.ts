@@ -26,6 +26,14 @@ export const securityScenes: Scene[] = [
   },
   { name: 'reset-banner', open: showResetBanner },
   {
+    name: 'cancel-reset',
+    open: async (context) => {
+      await showResetBanner(context)
+      await clickButton(context, context.t('security.cancelReset'))
+      await getHeading(context, context.t('auth.pinTitle')).waitFor()
+    },
+  },
+  {
     name: 'reset-cancelled',
     open: async (context) => {
       await showResetBanner(context)

@@ -78,6 +78,16 @@ export const signInScenes: Scene[] = [
       await getHeading(context, context.t('auth.resetPendingTitle')).waitFor()
     },
   },
+  {
+    name: 'crash',
+    open: async (context) => {
+      await context.app.signInAsNewMember()
+      await context.page.evaluate(() => (console.error = () => {}))
+      // The screen throws without its route parameters.
+      await context.app.openScreen('Message')
+      await getHeading(context, context.t('errors.crashTitle')).waitFor()
+    },
+  },
   { name: 'legal-index', open: openLegalIndex },
   {
     name: 'legal-document',

@@ -10,12 +10,13 @@ import { StatusBar } from 'expo-status-bar'
 import { vars } from 'nativewind'
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react'
 import { useColorScheme, View } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, type ProviderProps } from 'react-native-paper'
 
 import { darkColors, lightColors, type Palette } from '@/config/colors'
 import { fontFamilies } from '@/config/typography'
 import { PaletteContext } from '@/hooks/useColors'
 
+import type { IconName } from '../Icon'
 import { createPaperTheme } from './paperTheme'
 
 const FONT_ASSETS = {
@@ -24,6 +25,13 @@ const FONT_ASSETS = {
   [fontFamilies.semibold]: Inter_600SemiBold,
   [fontFamilies.bold]: Inter_700Bold,
   ...MaterialCommunityIcons.font,
+}
+
+/** Paper's default icon is an image without a name for screen readers. */
+const PAPER_SETTINGS: ProviderProps['settings'] = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons aria-hidden name={name as IconName} size={size} color={color} />
+  ),
 }
 
 function createColorVariables(palette: Palette): ReturnType<typeof vars> {
@@ -47,7 +55,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     <PaletteContext value={palette}>
       <StatusBar style="light" />
       <View className="flex-1 bg-background" style={colorVariables}>
-        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          {children}
+        </PaperProvider>
       </View>
     </PaletteContext>
   )
