@@ -49,6 +49,8 @@ CREATE FUNCTION advance_event_sequence(
   target_organization_id uuid, OUT next_sequence bigint, OUT has_webhook boolean
 ) LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
+  -- Waiters for this lock are served in order; those for a frequently updated row are not.
+  PERFORM pg_advisory_xact_lock(hashtextextended(target_organization_id::text, 0));
   INSERT INTO organization_counters VALUES (target_organization_id, 1)
   ON CONFLICT (organization_id) DO UPDATE SET event_sequence = organization_counters.event_sequence + 1
   RETURNING event_sequence INTO next_sequence;

@@ -1,7 +1,7 @@
-import { Readable, type Writable } from 'node:stream'
+import type { Writable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 
-import ZipStream from 'zip-stream'
+import { makeZip } from 'client-zip'
 
 export type ZipEntry = {
   /** A directory's path ends with a slash. */
@@ -12,35 +12,29 @@ export type ZipEntry = {
 }
 
 type ZipEntries = Iterable<ZipEntry> | AsyncIterable<ZipEntry>
+type DirectoryInput = { name: string; lastModified: Date }
+type FileInput = DirectoryInput & { input: ZipEntry['content'] }
 
-function addEntry(zip: ZipStream, entry: ZipEntry, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const source = Readable.from(entry.content, { objectMode: false, signal }).once('error', reject)
-    zip.entry(source, { name: entry.path, date: entry.modifiedAt }, (error) =>
-      error ? reject(error) : resolve(),
-    )
-  })
-}
-
-async function addEntries(zip: ZipStream, entries: ZipEntries, signal: AbortSignal): Promise<void> {
-  for await (const entry of entries) await addEntry(zip, entry, signal)
-  zip.finalize()
+async function* toZipInputs(entries: ZipEntries): AsyncGenerator<DirectoryInput | FileInput> {
+  for await (const { path: name, modifiedAt: lastModified, content } of entries) {
+    try {
+      yield name.endsWith('/') ? { name, lastModified } : { name, lastModified, input: content }
+    } finally {
+      if (typeof content === 'object' && 'return' in content) await content.return(undefined)
+    }
+  }
 }
 
 /**
- * Streams a ZIP at the pace of `destination`. When an entry fails, `destination` is destroyed
- * before the central directory, so the result cannot pass for a complete ZIP. When `destination`
- * closes early, the open entry is closed.
+ * Streams an uncompressed ZIP at the pace of `destination`. When an entry fails, `destination` is
+ * destroyed before the central directory, so the result cannot pass for a complete ZIP. When
+ * `destination` closes early, the open entry is closed.
  */
 export async function writeZip(entries: ZipEntries, destination: Writable): Promise<void> {
-  // PDF, JPEG and PNG files are compressed already.
-  const zip = new ZipStream({ store: true })
-  const controller = new AbortController()
-  const { signal } = controller
+  const inputs = toZipInputs(entries)
   try {
-    await Promise.all([addEntries(zip, entries, signal), pipeline(zip, destination, { signal })])
-  } catch (error) {
-    controller.abort()
-    throw error
+    await pipeline(makeZip(inputs), destination)
+  } finally {
+    await inputs.return(undefined)
   }
 }
