@@ -12,3 +12,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
+
+// React Navigation updates its tab view from a 32 ms timer, which no test can wrap in `act`.
+const logError = console.error
+console.error = (format, ...args) => {
+  const isTabTimerWarning = args[0] === 'BottomTabView' && format.includes('not wrapped in act')
+  if (!isTabTimerWarning) logError(format, ...args)
+}

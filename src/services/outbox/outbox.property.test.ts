@@ -1,4 +1,4 @@
-// OUTBOX_RUN_COUNT=10000 npx jest outbox.property runs more sequences; OUTBOX_SEED runs others.
+// OUTBOX_RUN_COUNT=1000 npx jest outbox.property runs more sequences; OUTBOX_SEED runs others.
 import { URL as NodeUrl } from 'node:url'
 
 import fc from 'fast-check'

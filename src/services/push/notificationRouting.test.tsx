@@ -15,8 +15,6 @@ const target = {
   payload: { messageId: message.id, organizationName: 'Havelwerk GmbH' },
 } as const
 
-afterEach(() => jest.useRealTimers())
-
 test('keeps the target of the notification that launched the app', async () => {
   const platform = createFakePlatform()
   platform.controls.pressNotification(target)
@@ -42,8 +40,6 @@ test('opens the message after sign-in when its notification is tapped while sign
 test('opens the Sent tab for the notification of a failed message', async () => {
   const { platform } = await startSignedIn()
   const navigation = await renderScreen('Feedback')
-  // A tab change starts a timer that would update the tabs after the test.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
 
   await act(async () => platform.controls.pressNotification({ kind: 'outbox' }))
 
