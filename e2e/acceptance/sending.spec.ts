@@ -20,7 +20,7 @@ test('6. Sending a scan', async ({ page, app, sceneContext }) => {
   const row = getButton({ page }, /Krankmeldung/)
 
   await clickButton({ page }, 'Write a letter')
-  await page.getByLabel('Subject').fill('Krankmeldung')
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Krankmeldung')
   await clickButton({ page }, 'Scan')
   await capturePages(sceneContext, 2)
   await clickButton({ page }, 'Done')
@@ -59,7 +59,7 @@ test('8. Sending offline', async ({ page, app, sceneContext, member, organizatio
   await page.getByRole('tab', { name: 'Sent' }).click()
   await clickButton({ page }, 'Write a letter')
   await app.pickFiles(getButton({ page }, 'Files'), [await createPdfFile()])
-  await page.getByLabel('Subject').fill('Krankmeldung')
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Krankmeldung')
   await clickButton({ page }, 'Send')
   await expect(row).toContainText('Queued')
 
