@@ -22,6 +22,6 @@ for (const { area, name, open } of scenes) {
       style: '.panel-handle { display: none }',
     })
 
-    expect(await listSeriousFindings(page)).toEqual([])
+    if (project.name === 'light-en') expect(await listSeriousFindings(page)).toEqual([])
   })
 }

@@ -1,7 +1,7 @@
 import type { archive as english } from '../en/archive'
 
 export const archive: typeof english = {
-  search: 'Briefe suchen',
+  search: 'Suchen',
   resultCount_one: '1 Brief gefunden',
   resultCount_other: '{{count, number}} Briefe gefunden',
 
